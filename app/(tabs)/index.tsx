@@ -1,0 +1,1 @@
+export { FirstTabPage as default } from '@/pages/FirstTabPage';

@@ -1,0 +1,1 @@
+export { EditActivityPage as default } from '@/pages/EditActivityPage';

@@ -1,0 +1,1 @@
+export { NewActivityPage as default } from '@/pages/NewActivityPage';

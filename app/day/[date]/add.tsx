@@ -1,0 +1,1 @@
+export { AddToDayPage as default } from '@/pages/AddToDayPage';

@@ -1,0 +1,1 @@
+export { ReorderDayPage as default } from '@/pages/ReorderDayPage';

@@ -1,0 +1,1 @@
+export { ItemTimePage as default } from '@/pages/ItemTimePage';

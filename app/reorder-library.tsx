@@ -1,0 +1,1 @@
+export { ReorderLibraryPage as default } from '@/pages/ReorderLibraryPage';

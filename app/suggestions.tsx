@@ -1,0 +1,1 @@
+export { SuggestionsPage as default } from '@/pages/SuggestionsPage';

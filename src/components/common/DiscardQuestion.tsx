@@ -1,0 +1,20 @@
+import type { LeaveGuard } from '@/hooks/useLeaveGuard';
+import { Question } from './Question';
+import { Words } from './Words';
+
+type Props = { guard: LeaveGuard };
+
+export function DiscardQuestion({ guard }: Props) {
+  if (!guard.asking) return null;
+  return (
+    <Question
+      title="Leave without saving?"
+      keepLabel="Keep editing"
+      dangerLabel="Discard"
+      onKeep={guard.stay}
+      onDanger={guard.discard}
+    >
+      <Words>What you entered here is not saved yet.</Words>
+    </Question>
+  );
+}

@@ -1,0 +1,3 @@
+import { loadedLater } from '@/hooks/useLater';
+
+export const useGestureParts = loadedLater(() => import('./gestureParts'));

@@ -1,0 +1,10 @@
+import { Field } from '@/components/common/Field';
+import { useAnnounceChanges } from '@/hooks/useAnnouncements';
+import { counted } from '@/logic/words';
+
+type Props = { query: string; found: number; onChange: (query: string) => void };
+
+export function ActivitySearch({ query, found, onChange }: Props) {
+  useAnnounceChanges(`${counted(found, 'activity', 'activities')} listed`);
+  return <Field label="Search" value={query} onChangeText={onChange} autoCorrect={false} enterKeyHint="search" />;
+}

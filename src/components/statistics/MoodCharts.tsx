@@ -1,0 +1,63 @@
+import { StyleSheet } from 'react-native';
+
+import { Flow } from '@/components/common/Flow';
+import { Words } from '@/components/common/Words';
+import { Face } from '@/components/mood/Face';
+import { LEVELS } from '@/data/levels';
+import { dayAndMonth, weekdayOf } from '@/logic/days';
+import type { MoodDay } from '@/logic/statistics';
+import { ENERGY_SCALE, energyLines, levelLines, levelTotals, WEEKDAYS } from '@/logic/statisticsWords';
+import { gap } from '@/theme/tokens';
+import { ChartFrame } from './ChartFrame';
+
+type Props = { days: readonly MoodDay[] };
+
+export function MoodCharts({ days }: Props) {
+  const week = days.length <= WEEKDAYS.length;
+  const marks = week ? [0, -1] : [0, Math.floor(days.length / 2), -1];
+  const axis = {
+    ticks: week ? days.map(({ day }) => WEEKDAYS[weekdayOf(day)]?.charAt(0) ?? '') : undefined,
+    span: marks.flatMap((index) => days.at(index) ?? []).map(({ day }) => dayAndMonth(day)),
+  };
+  const busiest = Math.max(...days.map(({ counts }) => Object.values(counts).reduce((sum, count) => sum + count)));
+  // Even, so that the middle line is a whole number.
+  const top = busiest + (busiest % 2);
+  return (
+    <>
+      <ChartFrame
+        {...axis}
+        title="Check-ins by day"
+        top={top}
+        scale={[top, top / 2, 0].map(String)}
+        lines={() => levelLines(days)}
+        draw={({ LevelBars }, size) => <LevelBars days={days} size={size} />}
+      >
+        <Flow style={styles.legend}>
+          {levelTotals(days).map(({ level, count }) => (
+            <Flow key={level} style={styles.key}>
+              <Face level={level} size={30} />
+              <Words variant="tag">{`${LEVELS[level].label}: ${count}`}</Words>
+            </Flow>
+          ))}
+        </Flow>
+      </ChartFrame>
+      <ChartFrame
+        {...axis}
+        title="Energy over time"
+        top={3}
+        scale={['4', '3', '2', '1']}
+        lines={() => energyLines(days)}
+        draw={({ EnergyLine }, size) => <EnergyLine days={days} size={size} />}
+      >
+        <Words variant="small" tone="soft">
+          {ENERGY_SCALE}
+        </Words>
+      </ChartFrame>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  legend: { rowGap: gap.xs },
+  key: { minWidth: '45%', maxWidth: '100%', gap: gap.xs },
+});

@@ -1,0 +1,39 @@
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useEffect, useRef } from 'react';
+import type { HostInstance } from 'react-native';
+import Toast from 'react-native-toast-message';
+
+import { announce, arriveAt } from '@/services/screenReader';
+
+/** Speaks a message when it appears or changes. */
+export function useAnnounce(message: string | null | undefined | false) {
+  useEffect(() => {
+    if (message) announce(message);
+  }, [message]);
+}
+
+/** Speaks a message each time it changes, but not the first one. */
+export function useAnnounceChanges(message: string) {
+  const spoken = useRef(message);
+  useEffect(() => {
+    if (spoken.current !== message) announce(message);
+    spoken.current = message;
+  }, [message]);
+}
+
+/** A ref for a screen's heading. Focus goes to it whenever the screen is shown. */
+export function useArrival(title: string) {
+  const heading = useRef<HostInstance>(null);
+  useFocusEffect(
+    useCallback(() => {
+      if (heading.current) arriveAt(heading.current, title);
+    }, [title]),
+  );
+  return heading;
+}
+
+/** Shows and speaks a short confirmation. */
+export function confirmDone(message: string) {
+  Toast.show({ text1: message });
+  announce(message);
+}

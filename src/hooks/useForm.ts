@@ -1,0 +1,70 @@
+import { useFormik, type FormikValues } from 'formik';
+import { useRef, useState } from 'react';
+
+import { useLeaveGuard } from './useLeaveGuard';
+
+interface Options<Values> {
+  initial: Values;
+  /** Messages by field, in the order of the fields on the screen. */
+  problemsOf: (values: Values) => Partial<Record<keyof Values, string>>;
+  /** Returns a refusal if nothing could be saved. */
+  save: (values: Values) => string | undefined | void;
+  onSaved: () => void;
+  /** Whether leaving should ask first. By default, after any change. */
+  worthKeeping?: (values: Values) => boolean;
+}
+
+type TextFields<Values> = { [Name in keyof Values]: Values[Name] extends string ? Name : never }[keyof Values] & string;
+
+/** A form that saves once, shows its problems from the first try on, and does not lose typing unasked. */
+export function useForm<Values extends FormikValues>({
+  initial,
+  problemsOf,
+  save,
+  onSaved,
+  worthKeeping,
+}: Options<Values>) {
+  const saved = useRef(false);
+  const inputs = useRef(new Map<string, { focus(): void } | null>());
+  const [refusal, setRefusal] = useState<string>();
+
+  const formik = useFormik<Values>({
+    initialValues: initial,
+    validate: problemsOf,
+    validateOnChange: false,
+    validateOnBlur: false,
+    async onSubmit(values) {
+      if (saved.current) return;
+      const refused = save(values) || undefined;
+      setRefusal(refused);
+      if (refused) return;
+      saved.current = true;
+      guard.release();
+      onSaved();
+    },
+  });
+  const { values, submitCount } = formik;
+  const guard = useLeaveGuard(worthKeeping ? worthKeeping(values) : formik.dirty);
+  const problems = submitCount > 0 ? problemsOf(values) : ({} as ReturnType<typeof problemsOf>);
+  const set = <Name extends keyof Values & string>(name: Name, value: Values[Name]) =>
+    formik.setFieldValue(name, value);
+
+  return {
+    values,
+    problems,
+    refusal,
+    guard,
+    set,
+    /** The props of a text field. */
+    field: (name: TextFields<Values>) => ({
+      value: values[name] as string,
+      problem: problems[name],
+      onChangeText: (text: string) => set(name, text as Values[typeof name]),
+      ref: (input: { focus(): void } | null) => void inputs.current.set(name, input),
+    }),
+    submit() {
+      inputs.current.get(Object.keys(problemsOf(values))[0] ?? '')?.focus();
+      formik.submitForm();
+    },
+  };
+}

@@ -1,0 +1,25 @@
+import { useMemo } from 'react';
+
+import type { Activity, Day, ScheduleItem, Timing } from '@/data/model';
+import { addItems, rate, retime, setStatus } from '@/storage/actions/plan';
+import { selectDayItems } from '@/storage/selectors';
+import { itemRemoved, itemsReordered } from '@/storage/slices/items';
+import { usePlanner, usePlannerDispatch } from './useStore';
+
+export const useDayItems = (day: Day) => usePlanner((state) => selectDayItems(state, day));
+
+export function useScheduleActions() {
+  const dispatch = usePlannerDispatch();
+  return useMemo(
+    () => ({
+      add: (day: Day, activity: Activity, timing: Timing) =>
+        dispatch(addItems(day, [{ activity, ...timing }], 'manual')),
+      setStatus: (item: ScheduleItem, status: ScheduleItem['status']) => dispatch(setStatus(item, status)),
+      rate: (item: ScheduleItem, rating: number) => dispatch(rate(item, rating)),
+      retime: (item: ScheduleItem, timing: Timing) => void dispatch(retime(item, timing)),
+      remove: (item: ScheduleItem) => dispatch(itemRemoved(item)),
+      reorder: (date: Day, ids: string[]) => dispatch(itemsReordered({ date, ids })),
+    }),
+    [dispatch],
+  );
+}

@@ -1,0 +1,15 @@
+import { createContext, use } from 'react';
+
+import { unreadableChanged } from '@/storage/slices/health';
+import { usePlanner, usePlannerDispatch } from './useStore';
+
+export const StoredDataContext = createContext<{ save: () => void; eraseAll: () => void } | null>(null);
+
+/** The state of the stored data, and the two things that can be done to all of it. */
+export function useStoredData() {
+  const controls = use(StoredDataContext);
+  const health = usePlanner((state) => state.health);
+  const dispatch = usePlannerDispatch();
+  if (!controls) throw new Error('The stored data is not open.');
+  return { ...controls, ...health, dismissUnreadable: () => dispatch(unreadableChanged([])) };
+}

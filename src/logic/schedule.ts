@@ -1,0 +1,67 @@
+import type { ByMonth, Day, ScheduleItem } from '@/data/model';
+import { recordsBetween, shiftDay } from './days';
+import { bySortOrder } from './order';
+import { minutesOf, timeAt } from './times';
+import { counted } from './words';
+
+export const ANYTIME = 'Anytime';
+const LAST_DAY = '9999-12-31';
+
+const startOrLast = ({ startTime }: ScheduleItem) =>
+  startTime === null ? Number.MAX_SAFE_INTEGER : minutesOf(startTime);
+
+/** By start time, then Anytime. The person's own order settles the rest. */
+export const inScheduleOrder = (items: readonly ScheduleItem[]) =>
+  [...items].sort((a, b) => startOrLast(a) - startOrLast(b) || bySortOrder(a, b));
+
+/** The runs of a day's ordered items within which the person chooses the order. */
+export function reorderableGroups(ordered: readonly ScheduleItem[]): { title: string; entries: ScheduleItem[] }[] {
+  const starts = new Set(ordered.map(({ startTime }) => startTime));
+  return [...starts]
+    .map((start) => ({
+      title: start ?? ANYTIME,
+      entries: ordered.filter(({ startTime }) => startTime === start),
+    }))
+    .filter(({ entries }) => entries.length > 1);
+}
+
+export function overlappingIds(items: readonly ScheduleItem[]): Set<string> {
+  const spans = items.flatMap(({ id, startTime, durationMin, status }) =>
+    startTime === null || status === 'skipped'
+      ? []
+      : { id, start: minutesOf(startTime), end: minutesOf(startTime) + (durationMin ?? 0) },
+  );
+  const clashing = spans.filter((a) =>
+    spans.some((b) => a !== b && (a.start === b.start || (a.start < b.end && b.start < a.end))),
+  );
+  return new Set(clashing.map(({ id }) => id));
+}
+
+/** "09:00–09:20", "09:00" or "Anytime". An end past midnight shows as 23:59. */
+export function timeSpan({ startTime, durationMin }: ScheduleItem, dash = '–'): string {
+  if (startTime === null) return ANYTIME;
+  return durationMin === null ? startTime : `${startTime}${dash}${timeAt(minutesOf(startTime) + durationMin)}`;
+}
+
+export function dayProgress(ordered: readonly ScheduleItem[]) {
+  const withStatus = (status: ScheduleItem['status']) => ordered.filter((item) => item.status === status);
+  return {
+    total: ordered.length,
+    done: withStatus('done').length,
+    skipped: withStatus('skipped').length,
+    next: withStatus('planned').slice(0, 3),
+  };
+}
+
+/** An activity's planned items on `first` and later. */
+export const plannedFrom = (items: ByMonth<ScheduleItem>, activityId: string, first: Day) =>
+  recordsBetween(items, first, LAST_DAY).filter((item) => item.activityId === activityId && item.status === 'planned');
+
+/** The items that go when an activity is deleted. */
+export const upcomingItems = (items: ByMonth<ScheduleItem>, activityId: string, today: Day) =>
+  plannedFrom(items, activityId, shiftDay(today, 1));
+
+export function deleteQuestion(upcoming: readonly ScheduleItem[]): string {
+  const days = new Set(upcoming.map(({ date }) => date)).size;
+  return days > 0 ? `Remove from ${counted(days, 'upcoming day')}?` : 'It is not planned on any upcoming day.';
+}

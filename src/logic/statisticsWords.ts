@@ -1,0 +1,31 @@
+import { LEVEL_ORDER, LEVELS } from '@/data/levels';
+import { shortDay } from './days';
+import { percentOf, type ActivityFigures, type Completion, type MoodDay } from './statistics';
+import { counted, feeling, joined } from './words';
+
+export const WEEKDAYS = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'];
+
+export const levelTotals = (days: readonly MoodDay[]) =>
+  LEVEL_ORDER.map((level) => ({ level, count: days.reduce((sum, { counts }) => sum + counts[level], 0) }));
+
+export const levelLines = (days: readonly MoodDay[]) =>
+  days
+    .filter(({ energy }) => energy !== null)
+    .map(({ day, counts }) => {
+      const parts = LEVEL_ORDER.map((level) => counts[level] > 0 && `${counts[level]} ${feeling(level)}`);
+      return `${shortDay(day)}: ${joined(parts)}`;
+    });
+
+export const energyLines = (days: readonly MoodDay[]) =>
+  days.flatMap(({ day, energy }) => (energy === null ? [] : `${shortDay(day)}: ${energy.toFixed(1)}`));
+
+export const ENERGY_SCALE = `Each day's average, from ${LEVELS.overwhelmed.score} (overwhelmed) to ${LEVELS.energized.score} (energized). Days with no check-in are gaps.`;
+
+export const completionLine = (completion: Completion) =>
+  completion.total > 0 ? `${percentOf(completion)}% (${completion.done} of ${completion.total})` : 'nothing planned';
+
+export const weekdayLines = (byWeekday: readonly Completion[]) =>
+  byWeekday.map((completion, index) => `${WEEKDAYS[index]}: ${completionLine(completion)}`);
+
+export const figuresLine = ({ completions, averageRating }: ActivityFigures) =>
+  `Done ${counted(completions, 'time')}, ${averageRating === null ? 'not rated' : `rated ${averageRating.toFixed(1)}`}`;

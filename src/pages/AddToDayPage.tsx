@@ -1,0 +1,40 @@
+import { useState } from 'react';
+
+import { ListPage } from '@/components/common/ListPage';
+import { Strip } from '@/components/common/Strip';
+import { Words } from '@/components/common/Words';
+import { ActivitySearch } from '@/components/library/ActivitySearch';
+import { ActivitySummary } from '@/components/library/ActivitySummary';
+import { EmptyLibrary } from '@/components/library/EmptyLibrary';
+import { forLinkedDay } from '@/components/schedule/forLinkedDay';
+import { useGo } from '@/hooks/useGo';
+import { useActiveActivities } from '@/hooks/useLibrary';
+import { longDay } from '@/logic/days';
+import { searchActivities } from '@/logic/search';
+
+export const AddToDayPage = forLinkedDay(function AddToDay({ day }) {
+  const activities = useActiveActivities();
+  const [query, setQuery] = useState('');
+  const found = searchActivities(activities, query);
+  const go = useGo();
+  return (
+    <ListPage
+      back
+      title="Add to the plan"
+      subtitle={longDay(day)}
+      entries={found}
+      renderEntry={(activity) => (
+        <Strip>
+          <ActivitySummary activity={activity} onPress={() => go.newItem(day, activity.id)} />
+        </Strip>
+      )}
+    >
+      {activities.length === 0 ? (
+        <EmptyLibrary />
+      ) : (
+        <ActivitySearch query={query} found={found.length} onChange={setQuery} />
+      )}
+      {activities.length > 0 && found.length === 0 && <Words>No activities match. Try other words.</Words>}
+    </ListPage>
+  );
+});

@@ -1,0 +1,15 @@
+import { Reorderer } from '@/components/gestures/Reorderer';
+import { useActiveActivities, useLibraryActions } from '@/hooks/useLibrary';
+
+export function ReorderLibraryPage() {
+  const entries = useActiveActivities();
+  const { reorder } = useLibraryActions();
+  return (
+    <Reorderer
+      title="Reorder activities"
+      subtitle="Drag a handle or use the arrows. When scores are equal, the higher one is suggested first."
+      groups={[{ entries }]}
+      onReorder={reorder}
+    />
+  );
+}

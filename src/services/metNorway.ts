@@ -1,0 +1,49 @@
+import axios, { isAxiosError } from 'axios';
+import { Platform } from 'react-native';
+
+import { APP_VERSION } from '@/data/about';
+import { readForecastReply } from '@/logic/forecastReply';
+import { cacheTimes } from '@/logic/weather';
+import { joined } from '@/logic/words';
+import { now } from './clock';
+import { ForecastRefused, type WeatherSource } from './weatherSource';
+
+const ENDPOINT = 'https://api.met.no/weatherapi/locationforecast/2.0/compact';
+const TIMEOUT_MS = 8000;
+const REFUSALS = [403, 429];
+
+// The provider refuses a phone's generic agent. In a browser, any header would bring a preflight that fails.
+const headers = () =>
+  Platform.OS === 'web'
+    ? {}
+    : { 'User-Agent': joined([`MoodBasedDayPlanner/${APP_VERSION}`, process.env.EXPO_PUBLIC_WEATHER_CONTACT], ' ') };
+
+async function request(lat: number, lon: number): Promise<unknown> {
+  // On a phone, axios's own timeout does not cover every stage of connecting.
+  const controller = new AbortController();
+  const timer = setTimeout(() => controller.abort(), TIMEOUT_MS);
+  try {
+    const reply = await axios.get<unknown>(ENDPOINT, {
+      params: { lat: lat.toFixed(2), lon: lon.toFixed(2) },
+      headers: headers(),
+      timeout: TIMEOUT_MS,
+      signal: controller.signal,
+      withCredentials: false,
+    });
+    return reply.data;
+  } catch (error) {
+    throw isAxiosError(error) && REFUSALS.includes(error.response?.status ?? 0) ? new ForecastRefused() : error;
+  } finally {
+    clearTimeout(timer);
+  }
+}
+
+export const metNorway: WeatherSource = {
+  async get(lat, lon) {
+    const reply = await request(lat, lon);
+    const fetchedAt = now();
+    const forecast = readForecastReply(reply, fetchedAt);
+    if (!forecast) throw new Error('The reply holds no forecast for this hour.');
+    return { lat, lon, ...cacheTimes(fetchedAt), ...forecast };
+  },
+};

@@ -1,0 +1,8 @@
+import { AccessibilityInfo, type HostInstance } from 'react-native';
+
+export const announce = (message: string) =>
+  AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
+
+/** Takes the reader to the heading of the screen that has just opened. */
+export const arriveAt = (heading: HostInstance, _title: string) =>
+  AccessibilityInfo.sendAccessibilityEvent(heading, 'focus');

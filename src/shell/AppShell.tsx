@@ -1,0 +1,21 @@
+import { PaperProvider } from 'react-native-paper';
+
+import { GestureRoot } from '@/components/gestures/GestureRoot';
+import { frame, paperTheme } from '@/theme/tokens';
+import { DataGate } from './DataGate';
+import { ScreenStack } from './ScreenStack';
+
+// Controls dim when pressed. A ripple would be the only motion on the screen.
+const PAPER_SETTINGS = { rippleEffectEnabled: false };
+
+export function AppShell() {
+  return (
+    <GestureRoot style={frame.fill}>
+      <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
+        <DataGate>
+          <ScreenStack />
+        </DataGate>
+      </PaperProvider>
+    </GestureRoot>
+  );
+}

@@ -1,0 +1,45 @@
+import { combineSlices, configureStore, type ThunkAction, type UnknownAction } from '@reduxjs/toolkit';
+import { persistReducer, type Storage } from 'redux-persist';
+
+import { FIRST_LAUNCH } from '@/data/defaults';
+import { activitiesSlice } from './slices/activities';
+import { checkInsSlice } from './slices/checkIns';
+import { forecastCallSlice } from './slices/forecastCall';
+import { healthSlice } from './slices/health';
+import { itemsSlice } from './slices/items';
+import { settingsSlice } from './slices/settings';
+import { weatherSlice } from './slices/weather';
+
+export const rootReducer = combineSlices(
+  activitiesSlice,
+  itemsSlice,
+  checkInsSlice,
+  settingsSlice,
+  weatherSlice,
+  forecastCallSlice,
+  healthSlice,
+);
+
+export function createPlannerStore(storage: Storage) {
+  const config = {
+    key: 'planner',
+    storage,
+    whitelist: Object.keys(FIRST_LAUNCH),
+    // The adapter takes the slices as they are, so it can tell changed rows by reference.
+    serialize: false,
+    deserialize: false,
+    // Any other value lets a slow start overwrite storage with the empty state.
+    timeout: 0,
+  };
+  return configureStore({
+    reducer: persistReducer(config, rootReducer),
+    // These checks walk the whole history on every tap.
+    middleware: (defaults) => defaults({ immutableCheck: false, serializableCheck: false }),
+    devTools: false,
+  });
+}
+
+export type PlannerState = ReturnType<typeof rootReducer>;
+export type PlannerStore = ReturnType<typeof createPlannerStore>;
+export type PlannerDispatch = PlannerStore['dispatch'];
+export type Thunk<Result = void> = ThunkAction<Result, PlannerState, undefined, UnknownAction>;

@@ -1,0 +1,95 @@
+import { PixelRatio, Platform, StyleSheet, type TextStyle } from 'react-native';
+import { MD3LightTheme, type MD3Theme } from 'react-native-paper';
+
+import type { EnergyLevel } from '@/data/model';
+
+export const palette = {
+  screen: '#282425',
+  onScreen: '#FFFFFF',
+  onScreenSoft: '#D9CFD8',
+  link: '#FF9ADA',
+  problemOnScreen: '#FFB3BE',
+  welcome: '#FFF0F7',
+  accent: '#8E2A92',
+  card: '#FFFFFF',
+  cardEdge: '#F3C1F4',
+  ink: '#111111',
+  inkSoft: '#5C2A38',
+  ticked: '#F7C7F3',
+  tickedEdge: '#FF49EA',
+  invitation: '#F8C9FA',
+  panel: '#FFE2F8',
+  danger: '#A3122B',
+  main: '#B03AB4',
+  onMain: '#FFFFFF',
+  activePill: '#F3C1F4',
+  headerButton: '#FF9ADA',
+  warning: '#FFC857',
+  backdrop: 'rgba(0, 0, 0, 0.7)',
+} as const;
+
+/** Each level's own colour, after a lighter one for the top of its tile. */
+export const levelTints: Record<EnergyLevel, readonly [light: string, base: string]> = {
+  energized: ['#C2EC98', '#8BCF4E'],
+  okay: ['#FFF3BC', '#FFE06D'],
+  low: ['#D3E8F7', '#9EC9E8'],
+  overwhelmed: ['#FFC999', '#FF9A4A'],
+};
+
+export const gap = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
+export const corner = { row: 12, card: 16, dialog: 20, pill: 28 } as const;
+
+// In a browser, rem follows the reader's text size, as points do on a phone.
+const textSize = (points: number) => (Platform.OS === 'web' ? (`${points / 16}rem` as unknown as number) : points);
+
+/** A length that grows with the text in it. */
+const withText = (points: number) => (Platform.OS === 'web' ? textSize(points) : points * PixelRatio.getFontScale());
+
+export const extent = {
+  target: 48,
+  row: 56,
+  content: 480,
+  edge: 2,
+  /** The least room that a row's words get before its buttons move to another line. */
+  rowWords: withText(170),
+  tabWords: withText(68),
+  weatherCard: withText(76),
+} as const;
+
+export const frame = StyleSheet.create({
+  fill: { flex: 1 },
+  column: { width: '100%', maxWidth: extent.content, alignSelf: 'center', padding: gap.lg },
+});
+
+export const lettering = {
+  title: { fontSize: textSize(26), fontWeight: '800' },
+  section: { fontSize: textSize(20), fontWeight: '800' },
+  row: { fontSize: textSize(17), fontWeight: '700' },
+  body: { fontSize: textSize(16) },
+  strong: { fontSize: textSize(16), fontWeight: '700' },
+  small: { fontSize: textSize(14) },
+  tag: { fontSize: textSize(14), fontWeight: '700' },
+  tab: { fontSize: textSize(12), fontWeight: '700' },
+} as const satisfies Record<string, TextStyle>;
+
+/** Text colours by what they stand on: the charcoal screen, or any card. */
+export const inks = {
+  dark: { plain: palette.onScreen, soft: palette.onScreenSoft, accent: palette.link, problem: palette.problemOnScreen },
+  light: { plain: palette.ink, soft: palette.inkSoft, accent: palette.accent, problem: palette.danger },
+} as const;
+
+export const paperTheme: MD3Theme = {
+  ...MD3LightTheme,
+  animation: { scale: 0 },
+  colors: {
+    ...MD3LightTheme.colors,
+    primary: palette.main,
+    onPrimary: palette.onMain,
+    background: palette.screen,
+    surface: palette.card,
+    onSurface: palette.ink,
+    error: palette.danger,
+    backdrop: palette.backdrop,
+    elevation: { ...MD3LightTheme.colors.elevation, level3: palette.panel },
+  },
+};
