@@ -1,5 +1,8 @@
 module.exports = {
   presets: ['babel-preset-expo'],
-  // Ships only the Paper components that we import.
-  env: { production: { plugins: ['react-native-paper/babel'] } },
+  env: {
+    // Ships only the Paper components that we import.
+    production: { plugins: ['react-native-paper/babel'] },
+    test: { plugins: ['dynamic-import-node'] },
+  },
 };

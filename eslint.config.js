@@ -46,5 +46,5 @@ module.exports = defineConfig([
     },
   },
   { files: ['**/*.js', '**/*.mjs'], languageOptions: { globals: globals.node } },
-  { files: ['tests/**'], languageOptions: { globals: globals.jest } },
+  { files: ['tests/**'], languageOptions: { globals: { ...globals.jest, setTimeZone: 'readonly' } } },
 ]);

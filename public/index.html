@@ -29,6 +29,14 @@
         outline: none !important;
         box-shadow: none;
       }
+      /* The tabs that are not showing. */
+      [inert] {
+        visibility: hidden;
+      }
+      /* The gesture library would take vertical drags too, and the list would not scroll. */
+      [data-testid='swipe-row'] * {
+        touch-action: pan-y !important;
+      }
       #announcements {
         position: absolute;
         top: 0;

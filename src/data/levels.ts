@@ -20,7 +20,7 @@ export const LEVELS: Record<EnergyLevel, LevelFacts> = {
     score: 4,
     cap: 6,
     maxMinutes: Infinity,
-    kindWord: 'Here are some ways to use that energy. Keep the ones you want.',
+    kindWord: 'Ways to use that energy. Keep what you like.',
   },
   okay: {
     label: 'Okay',
@@ -28,7 +28,7 @@ export const LEVELS: Record<EnergyLevel, LevelFacts> = {
     score: 3,
     cap: 6,
     maxMinutes: Infinity,
-    kindWord: 'These could suit a steady day. Keep the ones you want.',
+    kindWord: 'Ideas for a steady day. Keep what you like.',
   },
   low: {
     label: 'Low energy',

@@ -3,7 +3,7 @@ import { useCallback, useEffect, useRef } from 'react';
 import type { HostInstance } from 'react-native';
 import Toast from 'react-native-toast-message';
 
-import { announce, arriveAt } from '@/services/screenReader';
+import { announce, arriveAt, keepFocus } from '@/services/screenReader';
 
 /** Speaks a message when it appears or changes. */
 export function useAnnounce(message: string | null | undefined | false) {
@@ -32,8 +32,18 @@ export function useArrival(title: string) {
   return heading;
 }
 
+let confirming = false;
+
 /** Shows and speaks a short confirmation. */
 export function confirmDone(message: string) {
+  confirming = true;
   Toast.show({ text1: message });
   announce(message);
+}
+
+/** Runs on every press. The person has moved on, so the last confirmation goes, and focus must not get lost. */
+export function movedOn() {
+  if (confirming) Toast.hide();
+  confirming = false;
+  keepFocus();
 }

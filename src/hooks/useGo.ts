@@ -11,7 +11,11 @@ const unlessToday = (day?: Day) => (day === currentDay() ? undefined : day);
 export function useGo() {
   const router = useRouter();
   return useMemo(() => {
-    const toTab = (href: string) => (router.canDismiss() ? router.dismissTo(href) : router.navigate(href));
+    function toTab(href: string) {
+      // Two steps, so that Back from the tab leads to the tab before it.
+      if (router.canDismiss()) router.dismissAll();
+      router.navigate(href);
+    }
     return {
       back: () => (router.canGoBack() ? router.back() : router.replace('/')),
       today: () => toTab('/'),

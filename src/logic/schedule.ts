@@ -37,10 +37,10 @@ export function overlappingIds(items: readonly ScheduleItem[]): Set<string> {
   return new Set(clashing.map(({ id }) => id));
 }
 
-/** "09:00–09:20", "09:00" or "Anytime". An end past midnight shows as 23:59. */
-export function timeSpan({ startTime, durationMin }: ScheduleItem, dash = '–'): string {
+/** "09:00 to 09:20", "09:00" or "Anytime". An end past midnight shows as 23:59. */
+export function timeSpan({ startTime, durationMin }: ScheduleItem): string {
   if (startTime === null) return ANYTIME;
-  return durationMin === null ? startTime : `${startTime}${dash}${timeAt(minutesOf(startTime) + durationMin)}`;
+  return durationMin === null ? startTime : `${startTime} to ${timeAt(minutesOf(startTime) + durationMin)}`;
 }
 
 export function dayProgress(ordered: readonly ScheduleItem[]) {

@@ -5,6 +5,7 @@ import { fold } from './text';
 
 // Below three letters, or with emoji, nearly everything is one slip away from a match.
 const FORGIVABLE = /^[^\uD800-\uDFFF]{3,64}$/;
+const LETTERS_PER_SLIP = 8;
 
 const searchTexts = new WeakMap<Activity, { name: string; all: string }>();
 
@@ -18,15 +19,16 @@ function textsOf(activity: Activity) {
   return texts;
 }
 
-/** The names that are one slip from the query, or failing that two, which is what swapped letters cost. */
+/** The names that hold the query with two letters swapped, or else with a letter wrong, missing or extra. */
 function closestNames(activities: readonly Activity[], query: string): Activity[] {
+  // Fuse counts a swap as two slips, and allowing two would match almost any short word.
+  const swaps = [...query.slice(1)].map((next, at) => query.slice(0, at) + next + query[at] + query.slice(at + 2));
+  const swapped = activities.filter((activity) => swaps.some((swap) => textsOf(activity).name.includes(swap)));
+  if (swapped.length > 0) return swapped;
   const names = activities.map((activity) => textsOf(activity).name);
-  for (const slips of query.length > 3 ? [1, 2] : [1]) {
-    const fuse = new Fuse(names, { threshold: slips / query.length, ignoreLocation: true, ignoreFieldNorm: true });
-    const found = fuse.search(query).flatMap(({ refIndex }) => activities[refIndex] ?? []);
-    if (found.length > 0) return found;
-  }
-  return [];
+  const threshold = Math.ceil(query.length / LETTERS_PER_SLIP) / query.length;
+  const fuse = new Fuse(names, { threshold, ignoreLocation: true, ignoreFieldNorm: true });
+  return fuse.search(query).flatMap(({ refIndex }) => activities[refIndex] ?? []);
 }
 
 /** The activities that hold every word typed, names first. With none, those whose name is a typo away. */

@@ -8,6 +8,7 @@ const INVISIBLE = /[\u00AD\u200B-\u200F\u202A-\u202E\u2060-\u2069\uFE0E\uFE0F\uF
 const EDGE_SPACE = /^[\s\u200B\u2060]+|(?<![\s\u200B\u2060])[\s\u200B\u2060]+$/g;
 const ACCENTS = /[\u0300-\u036F\u064B-\u065F]/g;
 const EMOJI = /^(?:\p{Extended_Pictographic}|\p{Regional_Indicator}{2}|[\d#*]\uFE0F?\u20E3)/u;
+const FULL_WIDTH = /[\uFF01-\uFF5E]/g;
 // Arabic, Persian, Devanagari, Bengali and Thai digits. In each set the last hex digit gives the value.
 const OTHER_DIGITS = /[\u0660-\u0669\u06F0-\u06F9\u0966-\u096F\u09E6-\u09EF\u0E50-\u0E59]/g;
 
@@ -30,7 +31,7 @@ export const fold = (text: string) =>
 /** A typed number or time, with the digits of other keyboards turned into 0 to 9. */
 export const plainDigits = (text: string) =>
   text
-    .normalize('NFKC')
+    .replace(FULL_WIDTH, (character) => character.normalize('NFKC'))
     .replace(INVISIBLE, '')
     .replace(OTHER_DIGITS, (digit) => {
       const code = digit.charCodeAt(0);

@@ -1,4 +1,5 @@
-import type { ErrorBoundaryProps } from 'expo-router';
+import { useIsFocused, type ErrorBoundaryProps } from 'expo-router';
+import { useEffect, useRef } from 'react';
 
 import { Invitation } from '@/components/common/Invitation';
 import { Page } from '@/components/common/Page';
@@ -8,6 +9,14 @@ import { useGo } from '@/hooks/useGo';
 /** Stands in for one screen that crashed. The store lives above it, so even unsaved changes are kept. */
 export function CrashPage({ retry }: ErrorBoundaryProps) {
   const go = useGo();
+  const focused = useIsFocused();
+  const seen = useRef(false);
+
+  // A tab stays mounted, so it gets a fresh start when the person leaves it.
+  useEffect(() => {
+    if (seen.current && !focused) retry();
+    seen.current = focused;
+  }, [focused, retry]);
 
   function onPress() {
     go.today();

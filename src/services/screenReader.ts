@@ -6,3 +6,6 @@ export const announce = (message: string) =>
 /** Takes the reader to the heading of the screen that has just opened. */
 export const arriveAt = (heading: HostInstance, _title: string) =>
   AccessibilityInfo.sendAccessibilityEvent(heading, 'focus');
+
+/** A phone's screen reader finds the next control by itself when one disappears. */
+export const keepFocus = () => {};

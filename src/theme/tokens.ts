@@ -1,5 +1,4 @@
 import { PixelRatio, Platform, StyleSheet, type TextStyle } from 'react-native';
-import { MD3LightTheme, type MD3Theme } from 'react-native-paper';
 
 import type { EnergyLevel } from '@/data/model';
 
@@ -78,18 +77,13 @@ export const inks = {
   light: { plain: palette.ink, soft: palette.inkSoft, accent: palette.accent, problem: palette.danger },
 } as const;
 
-export const paperTheme: MD3Theme = {
-  ...MD3LightTheme,
-  animation: { scale: 0 },
+/** All that the Paper parts we use read. Starting from Paper's own theme would bring the whole library with it. */
+export const paperTheme = {
   colors: {
-    ...MD3LightTheme.colors,
     primary: palette.main,
-    onPrimary: palette.onMain,
-    background: palette.screen,
     surface: palette.card,
     onSurface: palette.ink,
-    error: palette.danger,
     backdrop: palette.backdrop,
-    elevation: { ...MD3LightTheme.colors.elevation, level3: palette.panel },
+    elevation: { level0: 'transparent', level1: palette.panel, level3: palette.panel },
   },
 };

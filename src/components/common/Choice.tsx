@@ -9,6 +9,11 @@ import { GroundContext, Words } from './Words';
 
 type Props = { label: string; role: 'radio' | 'checkbox'; checked: boolean; onPress: () => void };
 
+const MARKS = {
+  radio: { on: 'checkmark-circle', off: 'ellipse-outline' },
+  checkbox: { on: 'checkbox', off: 'square-outline' },
+} as const;
+
 /** A chip. A tick marks the chosen one, so that colour is not the only sign. */
 export function Choice({ label, role, checked, onPress }: Props) {
   return (
@@ -20,7 +25,7 @@ export function Choice({ label, role, checked, onPress }: Props) {
       style={[styles.chip, checked && styles.checked]}
     >
       <GroundContext value="light">
-        <Glyph name={checked ? 'checkmark-circle' : 'ellipse-outline'} size={18} tone="accent" />
+        <Glyph name={MARKS[role][checked ? 'on' : 'off']} size={18} tone="accent" />
         <Words variant="tag">{label}</Words>
       </GroundContext>
     </Touch>

@@ -2,6 +2,7 @@ import { useRef, useState, type ReactNode } from 'react';
 import { Platform, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
+import { movedOn } from '@/hooks/useAnnouncements';
 import { HOLD_MS, holdTapsAt } from '@/hooks/useTapHold';
 import { extent } from '@/theme/tokens';
 
@@ -48,6 +49,7 @@ export function Touch(props: TouchProps) {
       // A key press has no position.
       if (y) holdTapsAt(y);
     }
+    movedOn();
     onPress();
   }
 

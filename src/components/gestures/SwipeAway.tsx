@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -13,22 +13,29 @@ const START_DISTANCE = 24;
 const SWIPE_DISTANCE = 96;
 
 export function SwipeAway({ label, onSwiped, children }: Props) {
+  // Letting go of the mouse at the end of a swipe must not also press the row.
+  const [swiping, setSwiping] = useState(false);
   return (
-    <ReanimatedSwipeable
-      dragOffsetFromRight={-START_DISTANCE}
-      rightThreshold={SWIPE_DISTANCE}
-      onSwipeableWillOpen={onSwiped}
-      renderRightActions={() => (
-        <View aria-hidden style={styles.behind}>
-          <GroundContext value="light">
-            <Glyph name="archive" />
-            <Words variant="tag">{label}</Words>
-          </GroundContext>
-        </View>
-      )}
-    >
-      {children}
-    </ReanimatedSwipeable>
+    // public/index.html finds this wrapper by its testID, to let a browser scroll the list by touch.
+    <View testID="swipe-row">
+      <ReanimatedSwipeable
+        dragOffsetFromRight={-START_DISTANCE}
+        rightThreshold={SWIPE_DISTANCE}
+        onSwipeableOpenStartDrag={() => setSwiping(true)}
+        onSwipeableWillClose={() => setSwiping(false)}
+        onSwipeableWillOpen={onSwiped}
+        renderRightActions={() => (
+          <View aria-hidden style={styles.behind}>
+            <GroundContext value="light">
+              <Glyph name="archive" />
+              <Words variant="tag">{label}</Words>
+            </GroundContext>
+          </View>
+        )}
+      >
+        <View pointerEvents={swiping ? 'none' : 'auto'}>{children}</View>
+      </ReanimatedSwipeable>
+    </View>
   );
 }
 

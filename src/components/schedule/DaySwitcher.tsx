@@ -12,8 +12,8 @@ export function DaySwitcher({ day, today, onChange }: Props) {
   return (
     <View style={styles.switcher}>
       <GlyphButton repeats icon="chevron-back" label="Previous day" onPress={() => onChange(shiftDay(day, -1))} />
-      <Pill repeats kind="plain" label="Go to today" onPress={() => onChange(today)} style={styles.today}>
-        Today
+      <Pill repeats kind="plain" onPress={() => onChange(today)} style={styles.today}>
+        {day === today ? 'Today' : 'Go to today'}
       </Pill>
       <GlyphButton repeats icon="chevron-forward" label="Next day" onPress={() => onChange(shiftDay(day, 1))} />
     </View>

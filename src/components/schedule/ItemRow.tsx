@@ -48,7 +48,7 @@ export const ItemRow = memo(function ItemRow({ item, overlaps, inFuture, starsOp
         locked={inFuture && !done}
         label={joined([
           name,
-          timeSpan(item, ' to '),
+          timeSpan(item),
           !startTime && spokenMinutes(durationMin),
           skipped,
           overlaps && 'Overlaps',

@@ -33,7 +33,8 @@ const bare = ({ width, height, top, bands }: PlotSize) => ({
 function bars(width: number, count: number) {
   const slot = width / count;
   const spacing = count > 30 ? 0 : slot / 4;
-  return { barWidth: slot - spacing, spacing, initialSpacing: spacing / 2 };
+  // The chart applies the initial spacing twice, so this centres each bar in its slot.
+  return { barWidth: slot - spacing, spacing, initialSpacing: spacing / 4 };
 }
 
 export function LevelBars({ days, size }: { days: readonly MoodDay[]; size: PlotSize }) {

@@ -72,6 +72,7 @@ export function SuggestionList({ checkIn }: Props) {
     >
       <Words>{LEVELS[level].kindWord}</Words>
       {weatherFirst && weather}
+      {leftOut && <Words tone="soft">{leftOut}</Words>}
       <Pile>
         {list.map((suggestion) => (
           <SuggestionRow
@@ -84,7 +85,6 @@ export function SuggestionList({ checkIn }: Props) {
           />
         ))}
       </Pile>
-      {leftOut && <Words tone="soft">{leftOut}</Words>}
       {!weatherFirst && weather}
       <Workings list={list} level={level} causes={scoredCauses} />
     </Page>

@@ -57,7 +57,7 @@ export function CheckInPrompt({ today }: Props) {
       </Fours>
       <Card fill="invitation">
         <Words tone="soft" style={styles.centred}>
-          Check in to get a short list that suits you today.
+          Check in for a short list that suits you.
         </Words>
         <Pill onPress={() => go.checkIn()}>How are you feeling?</Pill>
       </Card>

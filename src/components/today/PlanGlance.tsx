@@ -44,7 +44,7 @@ export function PlanGlance({ today }: Props) {
       )}
       {next.map((item) => (
         <Strip key={item.id}>
-          <StripBody label={`${item.nameSnapshot}, ${timeSpan(item, ' to ')}`} onPress={() => go.schedule()}>
+          <StripBody label={`${item.nameSnapshot}, ${timeSpan(item)}`} onPress={() => go.schedule()}>
             <Emoji>{item.emojiSnapshot}</Emoji>
             <StripWords>
               <Words variant="row">{item.nameSnapshot}</Words>

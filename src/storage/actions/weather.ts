@@ -30,10 +30,10 @@ export const refreshForecast =
       const permitted = justGranted || (await checkPermission()) === 'granted';
       if (dropped()) return;
       if (!permitted) return dispatch(locationSwitchedOff());
-      const { lat, lon } = await roughPosition(tapped);
+      const [source, { lat, lon }] = await Promise.all([chosenWeatherSource(), roughPosition(tapped)]);
       if (dropped()) return;
       if (isInBackground()) return dispatch(callEnded(null));
-      const forecast = await chosenWeatherSource().get(lat, lon);
+      const forecast = await source.get(lat, lon);
       if (!dropped()) dispatch(forecastArrived(forecast));
     } catch (error) {
       if (!dropped()) dispatch(callEnded({ at: now(), refused: error instanceof ForecastRefused }));

@@ -1,0 +1,86 @@
+const { expect, test } = require('../support/browser');
+const { history } = require('../support/history');
+const { activity, checkIn, WEATHER_ON } = require('../support/records');
+
+const boxes = (locator) => locator.evaluateAll((found) => found.map((each) => each.getBoundingClientRect().toJSON()));
+
+for (const gap of [40, 250]) {
+  test(`a double tap ${gap} ms apart acts once, and presses nothing on the next screen`, async ({ app, page }) => {
+    async function doubleTap(name, next) {
+      const { x, y, width, height } = await app.control(name).boundingBox();
+      // The clock is held, so that the gap is the same however busy the computer is.
+      await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 1000);
+      await page.mouse.click(x + width * 0.6, y + height / 2);
+      await page.clock.runFor(gap);
+      await page.mouse.click(x + width * 0.6 + 5, y + height / 2 + 5);
+      await page.clock.resume();
+      await app.rest();
+      await expect(page.getByRole('heading', { level: 1 })).toHaveText(next);
+    }
+    await app.launch();
+    await doubleTap('Add starter activities', 'Today');
+    await doubleTap('Overwhelmed', 'How are you feeling?');
+    await doubleTap('Save', 'Suggestions');
+    await doubleTap('Add to today', 'Schedule');
+    const { activities, checkIns, items } = await app.stored();
+    expect([activities.length, checkIns.map(({ level }) => level), items.length]).toEqual([12, ['overwhelmed'], 3]);
+  });
+}
+
+test('a late forecast moves no row and neither button', async ({ app, page }) => {
+  let arrive;
+  app.setWeather(new Promise((resolve) => (arrive = resolve)));
+  const activities = [activity('Walk', { outdoor: true }), ...['A', 'B', 'C', 'D'].map((name) => activity(name))];
+  await app.launch({ activities, checkIns: [checkIn('low')], settings: WEATHER_ON }, '/suggestions');
+  await app.see('weather unknown');
+  const targets = page.getByRole('checkbox').or(page.getByRole('button', { name: /^(Skip|Add to today)$/ }));
+  const before = await boxes(targets);
+  arrive({ rain: 2, tempC: 3, windMs: 12 });
+  await app.see('Rain, cold and wind');
+  await app.see('Update list');
+  expect(await boxes(targets)).toEqual(before);
+  expect(Math.min(...before.slice(0, 4).map(({ height }) => height))).toBeGreaterThanOrEqual(56);
+});
+
+test('nothing is animated on the way from check-in to the plan', async ({ app, page }) => {
+  await page.addInitScript(() => {
+    window.moved = [];
+    for (const name of ['animationstart', 'transitionrun'])
+      addEventListener(name, (event) => window.moved.push(event.type));
+  });
+  await app.launch({ activities: [activity('Rest')] });
+  for (const name of ['Overwhelmed', 'Save', 'Add to today']) await app.tap(name);
+  await app.see('Today, Thu 14 Jan');
+  expect(await page.evaluate(() => window.moved)).toEqual([]);
+});
+
+test('a day of eight items fits the screen', async ({ app, page }) => {
+  await app.launch(history({ days: 1, activityCount: 12, itemsPerDay: 8 }), '/schedule');
+  await expect(page.getByRole('checkbox')).toHaveCount(8);
+  for (const row of await page.getByRole('checkbox').all()) await expect(row).toBeInViewport({ ratio: 1 });
+});
+
+for (const [days, range] of [
+  [3, 7],
+  [30, 30],
+  [90, 90],
+]) {
+  test(`the charts of ${days} days with gaps stay inside their frames`, async ({ app, page }) => {
+    const data = history({ days, activityCount: 12, gaps: days > 3 ? 0.25 : 0 });
+    await app.launch(data, '/statistics');
+    await app.tap(`${range} days`, 'radio');
+    const [bars, line] = [page.getByTestId('plot').nth(0), page.getByTestId('plot').nth(1)];
+    await expect(line.locator('circle')).toHaveCount(new Set(data.checkIns.map(({ date }) => date)).size);
+    const [frame] = await boxes(bars);
+    const marks = await bars.evaluate((plot) =>
+      [...plot.querySelectorAll('div')]
+        .filter((each) => /^rgb\((139|158|255, (224|154))/.test(getComputedStyle(each).backgroundColor))
+        .map((each) => each.getBoundingClientRect().toJSON()),
+    );
+    expect(marks).toHaveLength(new Set(data.checkIns.map(({ date, level }) => date + level)).size);
+    for (const { left, right } of [...marks, ...(await boxes(line.locator('circle')))]) {
+      expect(left).toBeGreaterThan(frame.left - 1);
+      expect(right).toBeLessThan(frame.right + 1);
+    }
+  });
+}
