@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { addActivities, addStarters, changeActivity, deleteActivity } from '@/storage/actions/library';
 import { addItems, addSuggested, checkIn, rate, setStatus } from '@/storage/actions/plan';
