@@ -54,6 +54,8 @@ for (const [kind, pointerFor] of Object.entries(POINTERS)) {
         .toMatchObject([{ name: 'Thing 1' }]);
       await scroll(page, app.control(/^Thing 3,/));
       await expect(page).toHaveURL(/library$/);
+      await app.tap(/^Thing 0,/);
+      await app.see('Edit activity');
     });
 
     test('a drag reorders a long Library, which still scrolls', async ({ app, page }) => {

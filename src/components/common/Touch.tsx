@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { createContext, use, useRef, useState, type ReactNode } from 'react';
 import { Platform, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
@@ -23,25 +23,20 @@ export type TouchProps = {
 
 type KeyPress = { key: string; repeat: boolean; preventDefault(): void };
 
+/** True around a row that is being swiped: letting go must not also press it. */
+export const SwipingContext = createContext(false);
+
 /** The base of every control: named, thumb-sized, and deaf to the second half of a double tap. */
 export function Touch(props: TouchProps) {
-  const {
-    onPress,
-    label,
-    role = 'button',
-    checked,
-    expanded,
-    locked,
-    disabled = locked,
-    repeats,
-    style,
-    children,
-  } = props;
+  const { onPress, label, role = 'button', checked, expanded, locked, repeats, style, children } = props;
+  const disabled = props.disabled ?? locked;
+  const swiping = use(SwipingContext);
   const [pressed, setPressed] = useState(false);
   const resting = useRef(false);
   const acts = role === 'button' || role === 'link';
 
   function press(y: number | undefined) {
+    if (swiping) return;
     if (acts && !repeats) {
       if (resting.current) return;
       resting.current = true;

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { Glyph } from '@/components/common/Glyph';
+import { SwipingContext } from '@/components/common/Touch';
 import { GroundContext, Words } from '@/components/common/Words';
 import { corner, gap, palette } from '@/theme/tokens';
 
@@ -13,7 +14,6 @@ const START_DISTANCE = 24;
 const SWIPE_DISTANCE = 96;
 
 export function SwipeAway({ label, onSwiped, children }: Props) {
-  // Letting go of the mouse at the end of a swipe must not also press the row.
   const [swiping, setSwiping] = useState(false);
   return (
     // public/index.html finds this wrapper by its testID, to let a browser scroll the list by touch.
@@ -22,18 +22,20 @@ export function SwipeAway({ label, onSwiped, children }: Props) {
         dragOffsetFromRight={-START_DISTANCE}
         rightThreshold={SWIPE_DISTANCE}
         onSwipeableOpenStartDrag={() => setSwiping(true)}
-        onSwipeableWillClose={() => setSwiping(false)}
+        onSwipeableClose={() => setSwiping(false)}
         onSwipeableWillOpen={onSwiped}
         renderRightActions={() => (
           <View aria-hidden style={styles.behind}>
-            <GroundContext value="light">
-              <Glyph name="archive" />
-              <Words variant="tag">{label}</Words>
-            </GroundContext>
+            {swiping && (
+              <GroundContext value="light">
+                <Glyph name="archive" />
+                <Words variant="tag">{label}</Words>
+              </GroundContext>
+            )}
           </View>
         )}
       >
-        <View pointerEvents={swiping ? 'none' : 'auto'}>{children}</View>
+        <SwipingContext value={swiping}>{children}</SwipingContext>
       </ReanimatedSwipeable>
     </View>
   );
