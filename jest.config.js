@@ -1,9 +1,12 @@
 // Libraries that ship code Node cannot run as it is, besides those that Expo's preset already names.
 const ALSO_TRANSFORMED = 'gifted-charts-core|@reduxjs/toolkit|immer|react-redux|color';
 
+const SCRIPTS = '\\.[jt]sx?$';
+
 function project(platform) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
   const [modules, ...others] = preset.transformIgnorePatterns;
+  const [babel, options] = preset.transform[SCRIPTS];
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
@@ -11,6 +14,8 @@ function project(platform) {
     testEnvironment: '<rootDir>/tests/support/environment.js',
     resolver: '<rootDir>/tests/support/resolver.js',
     setupFilesAfterEnv: ['<rootDir>/tests/support/setup.js'],
+    // Tests run the screens as they ship: through the React Compiler.
+    transform: { [SCRIPTS]: [babel, { ...options, caller: { ...options.caller, supportsReactCompiler: true } }] },
     transformIgnorePatterns: [modules.replace('(?!(', `(?!(${ALSO_TRANSFORMED}|`), ...others],
   };
 }

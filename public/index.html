@@ -32,6 +32,7 @@
       /* The tabs that are not showing. */
       [inert] {
         visibility: hidden;
+        content-visibility: hidden;
       }
       /* The gesture library would take vertical drags too, and the list would not scroll. */
       [data-testid='swipe-row'] * {

@@ -1,4 +1,4 @@
-import { useFocusEffect } from 'expo-router';
+import { useFocusEffect, useNavigation } from 'expo-router';
 import { useCallback, useEffect, useRef } from 'react';
 import type { HostInstance } from 'react-native';
 import Toast from 'react-native-toast-message';
@@ -12,13 +12,14 @@ export function useAnnounce(message: string | null | undefined | false) {
   }, [message]);
 }
 
-/** Speaks a message each time it changes, but not the first one. */
+/** Speaks a message each time it changes, but not the first one, and not from a screen that is out of sight. */
 export function useAnnounceChanges(message: string) {
   const spoken = useRef(message);
+  const navigation = useNavigation();
   useEffect(() => {
-    if (spoken.current !== message) announce(message);
+    if (spoken.current !== message && navigation.isFocused()) announce(message);
     spoken.current = message;
-  }, [message]);
+  }, [message, navigation]);
 }
 
 /** A ref for a screen's heading. Focus goes to it whenever the screen is shown. */

@@ -28,26 +28,22 @@ export function useForm<Values extends FormikValues>({
   const inputs = useRef(new Map<string, { focus(): void } | null>());
   const [refusal, setRefusal] = useState<string>();
 
-  const formik = useFormik<Values>({
+  const { values, dirty, submitCount, setFieldValue, submitForm } = useFormik<Values>({
     initialValues: initial,
     validate: problemsOf,
     validateOnChange: false,
     validateOnBlur: false,
-    async onSubmit(values) {
-      if (saved.current) return;
-      const refused = save(values) || undefined;
+    async onSubmit(valid) {
+      if (saved.current) return false;
+      const refused = save(valid) || undefined;
       setRefusal(refused);
-      if (refused) return;
-      saved.current = true;
-      guard.release();
-      onSaved();
+      saved.current = !refused;
+      return saved.current;
     },
   });
-  const { values, submitCount } = formik;
-  const guard = useLeaveGuard(worthKeeping ? worthKeeping(values) : formik.dirty);
+  const guard = useLeaveGuard(worthKeeping ? worthKeeping(values) : dirty);
   const problems = submitCount > 0 ? problemsOf(values) : ({} as ReturnType<typeof problemsOf>);
-  const set = <Name extends keyof Values & string>(name: Name, value: Values[Name]) =>
-    formik.setFieldValue(name, value);
+  const set: <Name extends keyof Values & string>(name: Name, value: Values[Name]) => void = setFieldValue;
 
   return {
     values,
@@ -62,9 +58,11 @@ export function useForm<Values extends FormikValues>({
       onChangeText: (text: string) => set(name, text as Values[typeof name]),
       ref: (input: { focus(): void } | null) => void inputs.current.set(name, input),
     }),
-    submit() {
+    async submit() {
       inputs.current.get(Object.keys(problemsOf(values))[0] ?? '')?.focus();
-      formik.submitForm();
+      if (!(await submitForm())) return;
+      guard.release();
+      onSaved();
     },
   };
 }

@@ -1,4 +1,7 @@
-import { useEffect, useState } from 'react';
+import { useDeferredValue, useEffect, useState } from 'react';
+
+/** False for a screen's first frame and true from then on, so that what is not needed yet does not hold that frame up. */
+export const usePastFirstFrame = () => useDeferredValue(true, false);
 
 /** Makes a hook for code that loads when first needed. Suspense would hold its first frame back by 300 ms. */
 export function loadedLater<Module>(load: () => Promise<Module>) {

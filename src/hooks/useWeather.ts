@@ -1,29 +1,28 @@
-import { useIsFocused } from 'expo-router';
-import { useEffect } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useSyncExternalStore } from 'react';
 
-import { conditionsAt } from '@/logic/weather';
+import { rainAhead } from '@/logic/weather';
 import { now, watchClock } from '@/services/clock';
 import { askForWeather, refreshForecast } from '@/storage/actions/weather';
-import { useMinute } from './useClock';
 import { usePlanner, usePlannerDispatch } from './useStore';
 
 /** Keeps the forecast fresh while the screen is open, so that the suggestions never wait for it. */
 export function useForecastAhead() {
   const dispatch = usePlannerDispatch();
-  const focused = useIsFocused();
-  useEffect(() => {
-    if (!focused) return;
-    const refresh = () => dispatch(refreshForecast());
-    refresh();
-    return watchClock(refresh);
-  }, [dispatch, focused]);
+  useFocusEffect(
+    useCallback(() => {
+      const refresh = () => dispatch(refreshForecast());
+      refresh();
+      return watchClock(refresh);
+    }, [dispatch]),
+  );
 }
 
 /** The last forecast, and the conditions that it gives for this moment. */
 export function useForecast() {
   const forecast = usePlanner((state) => state.weather);
-  useMinute();
-  return { forecast, conditions: conditionsAt(forecast, now()) };
+  const rain = useSyncExternalStore(watchClock, () => rainAhead(forecast, now()));
+  return { forecast, conditions: forecast && rain !== null ? { ...forecast.current, precipNextHourMm: rain } : null };
 }
 
 export type WeatherStatus = 'unasked' | 'off' | 'loading' | 'unavailable';

@@ -37,9 +37,8 @@ export const cacheTimes = (now: number) => ({
 export const isFresh = (cache: WeatherCache, now: number) =>
   Date.parse(cache.fetchedAt) <= now && now < Date.parse(cache.expiresAt);
 
-/** The weather to plan by at this moment. An expired forecast counts as none. */
-export function conditionsAt(cache: WeatherCache | null, now: number): Conditions | null {
+/** The rain to plan by at this moment. Null with no forecast, or an expired one. */
+export function rainAhead(cache: WeatherCache | null, now: number): number | null {
   if (!cache || !isFresh(cache, now)) return null;
-  const { tempC, windMs, precipNextHourMm } = cache.current;
-  return { tempC, windMs, precipNextHourMm: rainInNextHour(cache.hourly, now) ?? precipNextHourMm };
+  return rainInNextHour(cache.hourly, now) ?? cache.current.precipNextHourMm;
 }

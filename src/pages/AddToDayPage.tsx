@@ -23,6 +23,7 @@ export const AddToDayPage = forLinkedDay(function AddToDay({ day }) {
       title="Add to the plan"
       subtitle={longDay(day)}
       entries={found}
+      foundBy={query}
       renderEntry={(activity) => (
         <Strip>
           <ActivitySummary activity={activity} onPress={() => go.newItem(day, activity.id)} />

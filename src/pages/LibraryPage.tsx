@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Pile } from '@/components/common/Flow';
@@ -24,7 +24,7 @@ export function LibraryPage() {
   const [filter, setFilter] = useState(NO_FILTER);
   const [optionsFor, setOptionsFor] = useState<Activity | null>(null);
   const [deleting, setDeleting] = useState<Activity | null>(null);
-  const found = useMemo(() => filterLibrary(activities, filter), [activities, filter]);
+  const found = filterLibrary(activities, filter);
   const firstArchived = found.find(({ archived }) => archived);
   const canReorder = !isFiltering(filter);
   const empty = activities.length === 0;
@@ -41,6 +41,7 @@ export function LibraryPage() {
           )
         }
         entries={found}
+        foundBy={filter}
         renderEntry={(activity) => (
           <Pile>
             {activity === firstArchived && <Heading>Archived</Heading>}

@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 
 import { ChoiceGroup } from '@/components/common/Choice';
 import { Page } from '@/components/common/Page';
@@ -8,6 +8,8 @@ import { RANGES, type Range } from '@/logic/statistics';
 
 export function StatisticsPage() {
   const [range, setRange] = useState<Range>(RANGES[0]);
+  // The chip answers the tap at once, and the charts follow.
+  const drawn = useDeferredValue(range);
   // Charts on a hidden tab would be drawn again on every tick elsewhere.
   const focused = useIsFocused();
   return (
@@ -20,7 +22,7 @@ export function StatisticsPage() {
         chosen={range}
         onChoose={setRange}
       />
-      {focused && <RangeFigures range={range} />}
+      {focused && <RangeFigures range={drawn} />}
     </Page>
   );
 }

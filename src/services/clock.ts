@@ -6,7 +6,6 @@ const MINUTE_MS = 60_000;
 
 export const now = () => Date.now();
 export const currentDay = () => dayOf(now());
-export const currentMinute = () => Math.floor(now() / MINUTE_MS);
 export const timestamp = () => new Date(now()).toISOString();
 
 export const isInBackground = () => AppState.currentState === 'background';

@@ -1,16 +1,19 @@
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 
 import { TABS, TabStrip } from '@/components/nav/TabStrip';
+import { usePastFirstFrame } from '@/hooks/useLater';
 import { palette } from '@/theme/tokens';
 
 const OPTIONS = { headerShown: false, sceneStyle: { backgroundColor: palette.screen } };
 const tabBar = (props: BottomTabBarProps) => <TabStrip {...props} />;
 
 export function TabScreens() {
+  // "Add to today" ends on the Schedule, so that tab is made ready while Today is being read.
+  const started = usePastFirstFrame();
   return (
     <Tabs backBehavior="history" screenOptions={OPTIONS} tabBar={tabBar}>
       {TABS.map(({ name }) => (
-        <Tabs.Screen key={name} name={name} />
+        <Tabs.Screen key={name} name={name} options={{ lazy: !(started && name === 'schedule') }} />
       ))}
     </Tabs>
   );

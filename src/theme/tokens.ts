@@ -1,4 +1,4 @@
-import { PixelRatio, Platform, StyleSheet, type TextStyle } from 'react-native';
+import { PixelRatio, Platform, StyleSheet } from 'react-native';
 
 import type { EnergyLevel } from '@/data/model';
 
@@ -24,6 +24,7 @@ export const palette = {
   activePill: '#F3C1F4',
   headerButton: '#FF9ADA',
   warning: '#FFC857',
+  rule: '#7A6F77',
   backdrop: 'rgba(0, 0, 0, 0.7)',
 } as const;
 
@@ -60,8 +61,13 @@ export const frame = StyleSheet.create({
   column: { width: '100%', maxWidth: extent.content, alignSelf: 'center', padding: gap.lg },
 });
 
-export const lettering = {
-  title: { fontSize: textSize(26), fontWeight: '800' },
+/** A title starts large. Doubled, one word of it would not fit across a small phone. */
+export const TITLE_GROWTH = 1.7;
+const titleSize = (points: number) =>
+  Platform.OS === 'web' ? (`min(${textSize(points)}, ${points * TITLE_GROWTH}px)` as unknown as number) : points;
+
+export const lettering = StyleSheet.create({
+  title: { fontSize: titleSize(26), fontWeight: '800' },
   section: { fontSize: textSize(20), fontWeight: '800' },
   row: { fontSize: textSize(17), fontWeight: '700' },
   body: { fontSize: textSize(16) },
@@ -69,13 +75,23 @@ export const lettering = {
   small: { fontSize: textSize(14) },
   tag: { fontSize: textSize(14), fontWeight: '700' },
   tab: { fontSize: textSize(12), fontWeight: '700' },
-} as const satisfies Record<string, TextStyle>;
+});
 
 /** Text colours by what they stand on: the charcoal screen, or any card. */
 export const inks = {
-  dark: { plain: palette.onScreen, soft: palette.onScreenSoft, accent: palette.link, problem: palette.problemOnScreen },
-  light: { plain: palette.ink, soft: palette.inkSoft, accent: palette.accent, problem: palette.danger },
-} as const;
+  dark: StyleSheet.create({
+    plain: { color: palette.onScreen },
+    soft: { color: palette.onScreenSoft },
+    accent: { color: palette.link },
+    problem: { color: palette.problemOnScreen },
+  }),
+  light: StyleSheet.create({
+    plain: { color: palette.ink },
+    soft: { color: palette.inkSoft },
+    accent: { color: palette.accent },
+    problem: { color: palette.danger },
+  }),
+};
 
 /** All that the Paper parts we use read. Starting from Paper's own theme would bring the whole library with it. */
 export const paperTheme = {

@@ -86,6 +86,14 @@ test('a tap that beats the midnight tick still adds nothing to yesterday', async
   expect(stored().items).toEqual([]);
 });
 
+test('a Schedule that is out of sight says nothing at midnight', async () => {
+  await launch({}, '/schedule');
+  await tap('Today', 'tab');
+  await comeBackAt(at('2027-01-15T00:05'));
+  see('Friday 15 January');
+  expect(device.spoken).toEqual([]);
+});
+
 test('a picker left open past midnight saves to the date it shows', async () => {
   await launch({ activities: [activity('Read')] }, '/schedule');
   await tap('Add');

@@ -1,7 +1,9 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { View } from 'react-native';
+import { use } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { useInk, type Tone } from './Words';
+import { inks } from '@/theme/tokens';
+import { GroundContext, type Tone } from './Words';
 
 export type GlyphName = keyof typeof Ionicons.glyphMap;
 
@@ -9,9 +11,14 @@ type Props = { name: GlyphName; size?: number; tone?: Tone };
 
 /** An icon beside words that say the same. Its box keeps its size while the font loads. */
 export function Glyph({ name, size = 22, tone = 'plain' }: Props) {
+  const { color } = inks[use(GroundContext)][tone];
   return (
-    <View aria-hidden style={{ width: size, height: size, alignItems: 'center', justifyContent: 'center' }}>
-      <Ionicons name={name} size={size} color={useInk(tone)} />
+    <View aria-hidden style={[styles.box, { width: size, height: size }]}>
+      <Ionicons name={name} size={size} color={color} />
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  box: { alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { extent, frame, gap } from '@/theme/tokens';
@@ -6,24 +6,30 @@ import { PageHeader, type PageHeaderProps } from './PageHeader';
 
 type Props<Entry> = PageHeaderProps & {
   entries: readonly Entry[];
-  renderEntry: (entry: Entry, index: number) => ReactElement;
+  renderEntry: (entry: Entry) => ReactElement;
+  /** The search or filter that gave these entries. When it changes, the first screenful is drawn before the rest. */
+  foundBy: unknown;
   /** What stands between the title and the list. */
   children?: ReactNode;
 };
 
+const SCREENFUL = 7;
+
 /** A screen for a list that can be hundreds long. It draws only the rows near the view. */
-export function ListPage<Entry extends { id: string }>({ entries, renderEntry, children, ...header }: Props<Entry>) {
+export function ListPage<Entry extends { id: string }>(props: Props<Entry>) {
+  const { entries, renderEntry, foundBy, children, ...header } = props;
+  const settled = useDeferredValue(foundBy) === foundBy;
   return (
     <FlatList
-      data={entries}
-      renderItem={({ item, index }) => <View style={styles.entry}>{renderEntry(item, index)}</View>}
+      data={settled ? entries : entries.slice(0, SCREENFUL)}
+      renderItem={({ item }) => <View style={styles.entry}>{renderEntry(item)}</View>}
       ListHeaderComponent={
         <View style={styles.header}>
           <PageHeader {...header} />
           {children}
         </View>
       }
-      initialNumToRender={8}
+      initialNumToRender={SCREENFUL}
       maxToRenderPerBatch={4}
       windowSize={3}
       keyboardShouldPersistTaps="handled"

@@ -46,6 +46,6 @@ export function Page({ footer, children, ...header }: Props) {
 
 const styles = StyleSheet.create({
   sections: { gap: gap.lg },
-  footer: { borderTopWidth: 1, borderTopColor: palette.inkSoft },
+  footer: { borderTopWidth: 1, borderTopColor: palette.rule },
   footerContent: { gap: gap.sm, paddingVertical: gap.md },
 });

@@ -25,12 +25,13 @@ const LOOKS: Record<Kind, { tone: Tone; ground?: keyof typeof inks }> = {
 };
 
 /** A button. Paper's own Button cuts its label to one line, which large text cannot afford. */
-export function Pill({ children, label = children, kind = 'main', icon, style, ...rest }: Props) {
+export function Pill({ children, label, kind = 'main', icon, style, ...rest }: Props) {
   const around = use(GroundContext);
-  const { tone, ground = around } = LOOKS[kind];
-  const edge = kind === 'outline' && { borderColor: inks[ground].accent };
+  const { tone } = LOOKS[kind];
+  const ground = LOOKS[kind].ground ?? around;
+  const edge = kind === 'outline' && { borderColor: inks[ground].accent.color };
   return (
-    <Touch {...rest} label={label} style={[styles.pill, styles[kind], edge, style]}>
+    <Touch {...rest} label={label ?? children} style={[styles.pill, styles[kind], edge, style]}>
       <GroundContext value={ground}>
         {icon && <Glyph name={icon} tone={tone} />}
         <Words variant={kind === 'main' ? 'row' : 'strong'} tone={tone} style={styles.label}>

@@ -4,6 +4,7 @@ import { Card } from '@/components/common/Card';
 import { ChoiceGroup } from '@/components/common/Choice';
 import { DiscardQuestion } from '@/components/common/DiscardQuestion';
 import { Field } from '@/components/common/Field';
+import { FurtherDown } from '@/components/common/FurtherDown';
 import { Page } from '@/components/common/Page';
 import { Pill } from '@/components/common/Pill';
 import { Problem } from '@/components/common/Problem';
@@ -90,20 +91,22 @@ export function ActivityEditor({ activity, level }: Props) {
           {...field('duration')}
         />
       </Card>
-      <Card>
-        <ChoiceGroup<string>
-          label="Category"
-          options={CATEGORIES}
-          labelOf={String}
-          chosen={values.category}
-          onChoose={(option) => set('category', option)}
-        />
-      </Card>
-      {activity && (
-        <Pill kind="danger" icon="trash-outline" onPress={() => setDeleting(true)}>
-          Delete activity
-        </Pill>
-      )}
+      <FurtherDown>
+        <Card>
+          <ChoiceGroup<string>
+            label="Category"
+            options={CATEGORIES}
+            labelOf={String}
+            chosen={values.category}
+            onChoose={(option) => set('category', option)}
+          />
+        </Card>
+        {activity && (
+          <Pill kind="danger" icon="trash-outline" onPress={() => setDeleting(true)}>
+            Delete activity
+          </Pill>
+        )}
+      </FurtherDown>
       {activity && deleting && (
         <DeleteActivity activity={activity} onClose={() => setDeleting(false)} onDeleted={onDeleted} />
       )}

@@ -15,6 +15,21 @@ export const TABS = [
   { name: 'statistics', label: 'Statistics', icon: 'stats-chart' },
 ] as const;
 
+type Props = { tab: (typeof TABS)[number]; active: boolean; onOpen: () => void };
+
+function TabButton({ tab: { label, icon }, active, onOpen }: Props) {
+  return (
+    <Touch role="tab" label={label} checked={active} onPress={() => active || onOpen()} style={styles.tab}>
+      <View style={[styles.pill, active && styles.activePill]}>
+        <GroundContext value={active ? 'light' : 'dark'}>
+          <Glyph name={active ? icon : `${icon}-outline`} />
+        </GroundContext>
+      </View>
+      <Words variant="tab">{label}</Words>
+    </Touch>
+  );
+}
+
 export function TabStrip({ state, navigateToTab, insets }: BottomTabBarProps) {
   const started = useSetting('onboardingDone');
   const current = state.routes[state.index]?.name;
@@ -24,25 +39,15 @@ export function TabStrip({ state, navigateToTab, insets }: BottomTabBarProps) {
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <Fours role="tablist" style={[frame.column, styles.tabs]}>
-        {TABS.map(({ name, label, icon }) => {
-          const active = name === current;
-          const route = state.routes.find((candidate) => candidate.name === name);
+        {TABS.map((tab) => {
+          const route = state.routes.find(({ name }) => name === tab.name);
           return (
-            <Touch
-              key={name}
-              role="tab"
-              label={label}
-              checked={active}
-              onPress={() => route && !active && navigateToTab(route.key)}
-              style={styles.tab}
-            >
-              <View style={[styles.pill, active && styles.activePill]}>
-                <GroundContext value={active ? 'light' : 'dark'}>
-                  <Glyph name={active ? icon : `${icon}-outline`} />
-                </GroundContext>
-              </View>
-              <Words variant="tab">{label}</Words>
-            </Touch>
+            <TabButton
+              key={tab.name}
+              tab={tab}
+              active={tab.name === current}
+              onOpen={() => route && navigateToTab(route.key)}
+            />
           );
         })}
       </Fours>

@@ -79,7 +79,8 @@ const styles = StyleSheet.create({
     height: HEIGHT + 2 * OVERHANG,
     overflow: 'hidden',
     borderRadius: corner.row / 3,
-    backgroundColor: palette.card,
+    // The four level colours are too pale to be seen on white.
+    backgroundColor: palette.screen,
   },
   ticks: { flexDirection: 'row' },
   tick: { flex: 1, textAlign: 'center' },

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { Flow } from '@/components/common/Flow';
+import { FurtherDown } from '@/components/common/FurtherDown';
 import { Words } from '@/components/common/Words';
 import { Face } from '@/components/mood/Face';
 import { LEVELS } from '@/data/levels';
@@ -41,18 +42,20 @@ export function MoodCharts({ days }: Props) {
           ))}
         </Flow>
       </ChartFrame>
-      <ChartFrame
-        {...axis}
-        title="Energy over time"
-        top={3}
-        scale={['4', '3', '2', '1']}
-        lines={() => energyLines(days)}
-        draw={({ EnergyLine }, size) => <EnergyLine days={days} size={size} />}
-      >
-        <Words variant="small" tone="soft">
-          {ENERGY_SCALE}
-        </Words>
-      </ChartFrame>
+      <FurtherDown>
+        <ChartFrame
+          {...axis}
+          title="Energy over time"
+          top={3}
+          scale={['4', '3', '2', '1']}
+          lines={() => energyLines(days)}
+          draw={({ EnergyLine }, size) => <EnergyLine days={days} size={size} />}
+        >
+          <Words variant="small" tone="soft">
+            {ENERGY_SCALE}
+          </Words>
+        </ChartFrame>
+      </FurtherDown>
     </>
   );
 }

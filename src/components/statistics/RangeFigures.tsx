@@ -1,3 +1,4 @@
+import { FurtherDown } from '@/components/common/FurtherDown';
 import { Invitation } from '@/components/common/Invitation';
 import { useStatistics } from '@/hooks/useStatistics';
 import { MIN_CHECK_INS, MIN_RATINGS, type Range } from '@/logic/statistics';
@@ -19,13 +20,19 @@ export function RangeFigures({ range }: Props) {
       ) : (
         <MoodCharts days={moodDays} />
       )}
-      <TopActivities title="Most done" whenEmpty="Activities appear here once you mark them done." figures={mostDone} />
-      <TopActivities
-        title="Most enjoyed"
-        whenEmpty={`An activity appears here once it has ${MIN_RATINGS} ratings.`}
-        figures={mostEnjoyed}
-      />
-      <CompletionChart completion={completion} byWeekday={completionByWeekday} />
+      <FurtherDown>
+        <TopActivities
+          title="Most done"
+          whenEmpty="Activities appear here once you mark them done."
+          figures={mostDone}
+        />
+        <TopActivities
+          title="Most enjoyed"
+          whenEmpty={`An activity appears here once it has ${MIN_RATINGS} ratings.`}
+          figures={mostEnjoyed}
+        />
+        <CompletionChart completion={completion} byWeekday={completionByWeekday} />
+      </FurtherDown>
     </>
   );
 }

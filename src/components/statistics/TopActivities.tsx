@@ -15,8 +15,8 @@ export function TopActivities({ title, whenEmpty, figures }: Props) {
   return (
     <Card>
       <Heading>{title}</Heading>
-      {figures.length === 0 && <Words tone="soft">{whenEmpty}</Words>}
       <View testID={title} style={styles.list}>
+        {figures.length === 0 && <Words tone="soft">{whenEmpty}</Words>}
         {figures.map((entry) => (
           <View key={entry.id} accessible style={styles.row}>
             <Emoji>{entry.emoji}</Emoji>

@@ -22,8 +22,8 @@ const bare = ({ width, height, top, bands }: PlotSize) => ({
   yAxisLabelWidth: 0,
   yAxisThickness: 0,
   xAxisLabelsHeight: 0,
-  xAxisColor: palette.inkSoft,
-  rulesColor: palette.cardEdge,
+  xAxisColor: palette.onScreenSoft,
+  rulesColor: palette.rule,
   rulesType: 'solid',
   endSpacing: 0,
   disableScroll: true,
@@ -55,9 +55,9 @@ export function EnergyLine({ days, size }: { days: readonly MoodDay[]; size: Plo
       interpolateMissingValues={false}
       spacing={slot}
       initialSpacing={slot / 2}
-      color={palette.accent}
+      color={palette.link}
       thickness={days.length > 30 ? 1.5 : 3}
-      dataPointsColor={palette.accent}
+      dataPointsColor={palette.link}
       dataPointsRadius={Math.min(5, Math.max(2, slot / 2))}
     />
   );
@@ -65,5 +65,5 @@ export function EnergyLine({ days, size }: { days: readonly MoodDay[]; size: Plo
 
 export function CompletionBars({ byWeekday, size }: { byWeekday: readonly Completion[]; size: PlotSize }) {
   const data = byWeekday.map((completion) => ({ value: percentOf(completion) ?? 0 }));
-  return <BarChart {...bare(size)} {...bars(size.width, data.length)} data={data} frontColor={palette.main} />;
+  return <BarChart {...bare(size)} {...bars(size.width, data.length)} data={data} frontColor={palette.link} />;
 }

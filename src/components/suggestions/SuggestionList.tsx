@@ -81,7 +81,7 @@ export function SuggestionList({ checkIn }: Props) {
             level={level}
             causes={suggestions.liveCauses}
             ticked={ticked.includes(suggestion)}
-            onToggle={() => suggestions.toggle(suggestion.activity.id)}
+            onToggle={suggestions.toggle}
           />
         ))}
       </Pile>

@@ -20,13 +20,13 @@ type Props = {
   /** Null when the weather is unknown. */
   causes: readonly WeatherCause[] | null;
   ticked: boolean;
-  onToggle: () => void;
+  onToggle: (id: string) => void;
 };
 
 const CAUSE_ICONS: Record<WeatherCause, GlyphName> = { rain: 'rainy', cold: 'snow', heat: 'thermometer', wind: 'flag' };
 
 export function SuggestionRow({ suggestion, level, causes, ticked, onToggle }: Props) {
-  const { emoji, name, description, durationMin, outdoor } = suggestion.activity;
+  const { id, emoji, name, description, durationMin, outdoor } = suggestion.activity;
   const reason = reasonFor(suggestion, level);
   const badge = badgeWords(causes);
   const cause = causes?.[0];
@@ -37,7 +37,7 @@ export function SuggestionRow({ suggestion, level, causes, ticked, onToggle }: P
         role="checkbox"
         checked={ticked}
         label={joined([name, spokenMinutes(durationMin), spokenBadge, reason, description], '. ')}
-        onPress={onToggle}
+        onPress={() => onToggle(id)}
         style={styles.row}
       >
         <Flow style={styles.marks}>
