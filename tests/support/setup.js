@@ -20,7 +20,6 @@ beforeEach(() => {
   setTimeZone('Australia/Sydney');
   jest.useFakeTimers({ now: MORNING });
   resetDevice();
-  delete process.env.EXPO_PUBLIC_WEATHER_STAND_IN;
   delete process.env.EXPO_PUBLIC_WEATHER_CONTACT;
   AppState.currentState = 'active';
   AppState.addEventListener = (_, listener) => {

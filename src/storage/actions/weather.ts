@@ -1,6 +1,6 @@
 import { isFresh } from '@/logic/weather';
 import { isInBackground, now } from '@/services/clock';
-import { chosenWeatherSource } from '@/services/forecast';
+import { loadWeatherSource } from '@/services/forecast';
 import { newId } from '@/services/ids';
 import { askPermission, checkPermission, roughPosition, type Permission } from '@/services/location';
 import { ForecastRefused } from '@/services/weatherSource';
@@ -30,7 +30,7 @@ export const refreshForecast =
       const permitted = justGranted || (await checkPermission()) === 'granted';
       if (dropped()) return;
       if (!permitted) return dispatch(locationSwitchedOff());
-      const [source, { lat, lon }] = await Promise.all([chosenWeatherSource(), roughPosition(tapped)]);
+      const [source, { lat, lon }] = await Promise.all([loadWeatherSource(), roughPosition(tapped)]);
       if (dropped()) return;
       if (isInBackground()) return dispatch(callEnded(null));
       const forecast = await source.get(lat, lon);

@@ -1,6 +1,6 @@
 import { cacheTimes, FORECAST_HOURS, HOUR_MS } from '@/logic/weather';
-import { now } from './clock';
-import type { WeatherSource } from './weatherSource';
+import { now } from '@/services/clock';
+import type { WeatherSource } from '@/services/weatherSource';
 
 const DELAY_MS = 5000;
 const FINE = { tempC: 22, windMs: 3, precipNextHourMm: 0, symbol: 'clearsky_day' };
@@ -16,7 +16,7 @@ const SAMPLES = new Map([
 ]);
 
 /** Sample weather. `delay` gives rain after five seconds; `error`, like any unknown kind, fails. */
-export const weatherStandIn = (kind: string): WeatherSource => ({
+const weatherStandIn = (kind: string): WeatherSource => ({
   async get(lat, lon) {
     const current = SAMPLES.get(kind);
     if (!current) throw new Error('The sample weather is set to fail.');
@@ -31,3 +31,6 @@ export const weatherStandIn = (kind: string): WeatherSource => ({
     return { lat, lon, ...cacheTimes(fetchedAt), current, hourly, sample: true };
   },
 });
+
+/** Takes the place of src/services/forecast when the variable is set. See metro.config.js. */
+export const loadWeatherSource = async () => weatherStandIn(process.env.EXPO_PUBLIC_WEATHER_STAND_IN ?? '');
