@@ -90,9 +90,7 @@ for (const { name, viewport, text } of SCREENS) {
     for (const [state, tour] of Object.entries({ empty: emptyTour, full: fullTour })) {
       test(`every ${state} screen and dialog is accessible`, async ({ app, page }, { outputDir }) => {
         test.slow();
-        await page.addInitScript((size) => {
-          addEventListener('DOMContentLoaded', () => (document.documentElement.style.fontSize = size));
-        }, text);
+        await app.setTextSize(text);
         await tour(app, async (stop) => {
           await app.rest();
           await page.screenshot({ path: `${outputDir}/${stop}.png` });

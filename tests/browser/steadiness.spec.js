@@ -1,6 +1,6 @@
 const { expect, test } = require('../support/browser');
 const { history } = require('../support/history');
-const { activity, checkIn, WEATHER_ON } = require('../support/records');
+const { activity, checkIn, forecast, HOUR, MORNING, WEATHER_ON } = require('../support/records');
 
 const boxes = (locator) => locator.evaluateAll((found) => found.map((each) => each.getBoundingClientRect().toJSON()));
 
@@ -40,6 +40,21 @@ test('a late forecast moves no row and neither button', async ({ app, page }) =>
   await app.see('Update list');
   expect(await boxes(targets)).toEqual(before);
   expect(Math.min(...before.slice(0, 4).map(({ height }) => height))).toBeGreaterThanOrEqual(56);
+});
+
+test('with large text, a forecast that replaces an old one moves no row', async ({ app, page }) => {
+  let arrive;
+  app.setWeather(new Promise((resolve) => (arrive = resolve)));
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.setTextSize('200%');
+  const activities = [activity('Walk', { outdoor: true, favorite: true }), activity('Read')];
+  await app.launch({ activities, checkIns: [checkIn('low')], weather: forecast(MORNING - 12 * HOUR) }, '/suggestions');
+  await app.see('This forecast is out of date');
+  await app.rest();
+  const before = await boxes(page.getByRole('checkbox'));
+  arrive({ rain: 2, symbol: 'heavyrainshowersandthunder_day' });
+  await app.see('Rain');
+  expect(await boxes(page.getByRole('checkbox'))).toEqual(before);
 });
 
 test('nothing is animated on the way from check-in to the plan', async ({ app, page }) => {

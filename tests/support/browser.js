@@ -70,6 +70,10 @@ async function drive(page, baseURL) {
     },
     shared: () => page.evaluate(() => window.shared),
     withoutShareSheet: () => page.evaluate(() => (navigator.share = undefined)),
+    setTextSize: (percent) =>
+      page.addInitScript((size) => {
+        addEventListener('DOMContentLoaded', () => (document.documentElement.style.fontSize = size));
+      }, percent),
     requests: () => outside,
     dialogCount: () => page.getByRole('dialog').count(),
     /** Conditions, 'offline', or a promise of either. */

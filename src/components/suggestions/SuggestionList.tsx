@@ -26,9 +26,6 @@ export function SuggestionList({ checkIn }: Props) {
   const suggestions = useSuggestions(checkIn);
   const { list, ticked, hasForecast, scoredCauses } = suggestions;
   const [refusal, setRefusal] = useState<string>();
-  // A card that turns up late goes below the rows, where it pushes none of them down.
-  const [weatherFirst] = useState(hasForecast);
-  const weather = hasForecast && <WeatherCard compact={level === 'overwhelmed'} />;
   const leftOut = leftOutLine(suggestions.leftOut, scoredCauses);
 
   function onAdd() {
@@ -71,8 +68,6 @@ export function SuggestionList({ checkIn }: Props) {
       }
     >
       <Words>{LEVELS[level].kindWord}</Words>
-      {weatherFirst && weather}
-      {leftOut && <Words tone="soft">{leftOut}</Words>}
       <Pile>
         {list.map((suggestion) => (
           <SuggestionRow
@@ -85,7 +80,9 @@ export function SuggestionList({ checkIn }: Props) {
           />
         ))}
       </Pile>
-      {!weatherFirst && weather}
+      {/* What a late forecast can change stands below the rows, where it pushes none of them. */}
+      {leftOut && <Words tone="soft">{leftOut}</Words>}
+      {hasForecast && <WeatherCard compact={level === 'overwhelmed'} />}
       <Workings list={list} level={level} causes={scoredCauses} />
     </Page>
   );

@@ -2,9 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { Emoji } from '@/components/common/Emoji';
 import { Flow } from '@/components/common/Flow';
-import type { GlyphName } from '@/components/common/Glyph';
 import { Strip, StripBody, StripWords } from '@/components/common/Strip';
-import { Tag } from '@/components/common/Tag';
 import { TickBox } from '@/components/common/TickBox';
 import { Words } from '@/components/common/Words';
 import type { EnergyLevel } from '@/data/model';
@@ -13,6 +11,7 @@ import { badgeWords, reasonFor } from '@/logic/suggestionWords';
 import type { WeatherCause } from '@/logic/weather';
 import { joined, shortMinutes, spokenMinutes } from '@/logic/words';
 import { gap } from '@/theme/tokens';
+import { WeatherBadge } from './WeatherBadge';
 
 type Props = {
   suggestion: Suggestion;
@@ -23,14 +22,10 @@ type Props = {
   onToggle: (id: string) => void;
 };
 
-const CAUSE_ICONS: Record<WeatherCause, GlyphName> = { rain: 'rainy', cold: 'snow', heat: 'thermometer', wind: 'flag' };
-
 export function SuggestionRow({ suggestion, level, causes, ticked, onToggle }: Props) {
   const { id, emoji, name, description, durationMin, outdoor } = suggestion.activity;
   const reason = reasonFor(suggestion, level);
-  const badge = badgeWords(causes);
-  const cause = causes?.[0];
-  const spokenBadge = outdoor && `Outdoors, ${cause ? 'warning: ' : ''}${badge}`;
+  const spokenBadge = outdoor && `Outdoors, ${causes?.length ? 'warning: ' : ''}${badgeWords(causes)}`;
   return (
     <Strip ticked={ticked}>
       <StripBody
@@ -62,11 +57,7 @@ export function SuggestionRow({ suggestion, level, causes, ticked, onToggle }: P
             {reason}
           </Words>
           {/* Always there on an outdoor row, so that a late forecast does not change the row's height. */}
-          {outdoor && (
-            <Tag icon={cause ? CAUSE_ICONS[cause] : causes ? 'leaf' : 'help-circle'} warning={cause !== undefined}>
-              {badge}
-            </Tag>
-          )}
+          {outdoor && <WeatherBadge causes={causes} />}
         </StripWords>
       </StripBody>
     </Strip>

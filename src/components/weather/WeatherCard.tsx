@@ -43,7 +43,7 @@ export function WeatherCard({ compact }: Props) {
 
   return (
     <Strip style={styles.bubble}>
-      {/* Every state is as tall as the fullest, so an arriving forecast moves nothing below it. */}
+      {/* Every state has room for a forecast's three lines, so that one arriving seldom moves what is below. */}
       <StripBody label={joined([headline, verdict, note], '. ')} onPress={onPress} style={!compact && styles.full}>
         {sky ? (
           <Emoji size={compact ? 24 : 36}>{sky.emoji}</Emoji>
