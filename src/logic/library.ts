@@ -5,19 +5,21 @@ import { fold } from './text';
 
 export interface LibraryFilter {
   query: string;
-  level: EnergyLevel | null;
+  /** An activity passes if it suits any of these. With none chosen, all pass. */
+  levels: EnergyLevel[];
   favoritesOnly: boolean;
 }
 
-export const NO_FILTER: LibraryFilter = { query: '', level: null, favoritesOnly: false };
+export const NO_FILTER: LibraryFilter = { query: '', levels: [], favoritesOnly: false };
 
-export const isFiltering = ({ query, level, favoritesOnly }: LibraryFilter) =>
-  fold(query) !== '' || level !== null || favoritesOnly;
+export const isFiltering = ({ query, levels, favoritesOnly }: LibraryFilter) =>
+  fold(query) !== '' || levels.length > 0 || favoritesOnly;
 
 /** What passes the filter, the archived last. */
-export const filterLibrary = (activities: readonly Activity[], { query, level, favoritesOnly }: LibraryFilter) =>
+export const filterLibrary = (activities: readonly Activity[], { query, levels, favoritesOnly }: LibraryFilter) =>
   searchActivities(activities, query)
-    .filter(({ energyLevels, favorite }) => (!level || energyLevels.includes(level)) && (!favoritesOnly || favorite))
+    .filter(({ energyLevels }) => levels.length === 0 || levels.some((level) => energyLevels.includes(level)))
+    .filter(({ favorite }) => favorite || !favoritesOnly)
     .sort((a, b) => Number(a.archived) - Number(b.archived));
 
 export function missingStarters(activities: readonly Activity[]) {

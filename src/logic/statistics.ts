@@ -116,5 +116,3 @@ export function computeStatistics({ activities, items, checkIns, today, range }:
     completionByWeekday: pastByWeekday.map(completionOf),
   };
 }
-
-export type Statistics = ReturnType<typeof computeStatistics>;

@@ -9,7 +9,6 @@ import { Pill } from '@/components/common/Pill';
 import { ActivityOptions } from '@/components/library/ActivityOptions';
 import { ActivityRow } from '@/components/library/ActivityRow';
 import { AddActivityButton } from '@/components/library/AddActivityButton';
-import { DeleteActivity } from '@/components/library/DeleteActivity';
 import { EmptyLibrary } from '@/components/library/EmptyLibrary';
 import { LibraryFilters } from '@/components/library/LibraryFilters';
 import type { Activity } from '@/data/model';
@@ -23,7 +22,6 @@ export function LibraryPage() {
   const go = useGo();
   const [filter, setFilter] = useState(NO_FILTER);
   const [optionsFor, setOptionsFor] = useState<Activity | null>(null);
-  const [deleting, setDeleting] = useState<Activity | null>(null);
   const found = filterLibrary(activities, filter);
   const firstArchived = found.find(({ archived }) => archived);
   const canReorder = !isFiltering(filter);
@@ -58,14 +56,8 @@ export function LibraryPage() {
       </ListPage>
       {!empty && <AddActivityButton />}
       {optionsFor && (
-        <ActivityOptions
-          activity={optionsFor}
-          canReorder={canReorder}
-          onDelete={() => setDeleting(optionsFor)}
-          onClose={() => setOptionsFor(null)}
-        />
+        <ActivityOptions activity={optionsFor} canReorder={canReorder} onClose={() => setOptionsFor(null)} />
       )}
-      {deleting && <DeleteActivity activity={deleting} onClose={() => setDeleting(null)} />}
     </View>
   );
 }

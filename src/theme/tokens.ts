@@ -52,7 +52,7 @@ export const extent = {
   edge: 2,
   /** The least room that a row's words get before its buttons move to another line. */
   rowWords: withText(170),
-  tabWords: withText(68),
+  oneWord: withText(68),
   weatherCard: withText(76),
 } as const;
 

@@ -64,7 +64,7 @@ for (const [kind, pointerFor] of Object.entries(POINTERS)) {
       const expected = many(45).map(({ name }) => name);
       expected.splice(0, 3, 'Thing 1', 'Thing 2', 'Thing 0');
       await expect.poll(async () => orderOf((await app.stored()).activities, 'name')).toEqual(expected);
-      await scroll(page, page.getByText('📖 Thing 5', { exact: true }));
+      await scroll(page, page.getByText('Thing 5', { exact: true }));
       await expect(async () => {
         await page.mouse.move(200, 400);
         await page.mouse.wheel(0, 900);

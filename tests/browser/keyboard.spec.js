@@ -40,6 +40,7 @@ test('the whole day can be done by keyboard alone', async ({ app, page }) => {
   await expect(app.control('Options for Short walk')).toBeFocused();
   await use('Options for Short walk');
   await use('Remove');
+  await expect(app.control('Keep it')).toBeFocused();
   await use('Keep it');
   await expect(app.control('Options for Short walk')).toBeFocused();
   await use('Options for Short walk');

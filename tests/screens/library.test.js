@@ -30,6 +30,9 @@ test('search and filters narrow the list, and switch reordering off', async () =
   await launch({ activities: three() }, '/library');
   await tap('Okay', 'checkbox');
   expect(libraryRows()).toEqual(['Cook', 'Sing']);
+  await tap('Low energy', 'checkbox');
+  await tap('Energized', 'checkbox');
+  expect(libraryRows()).toEqual(['Read', 'Cook', 'Sing']);
   expect(control('Reorder')).toBeDisabled();
   await tap('Options for Sing');
   notSee('Move up');
@@ -69,6 +72,14 @@ test('an archived activity keeps its plans, leaves the picker, and is restored t
   await tap('Library', 'tab');
   await tap('Restore Read');
   expect(libraryRows()).toEqual(['Read', 'Cook', 'Sing']);
+});
+
+test('with everything archived, the picker says so and leads to the Library', async () => {
+  await launch({ activities: [activity('Read', { archived: true })] }, '/schedule');
+  await tap('Add');
+  see('Your activities are all archived');
+  await tap('Go to Library');
+  expect(libraryRows()).toEqual(['Read']);
 });
 
 test.each([

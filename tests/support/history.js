@@ -52,4 +52,4 @@ function history({ days, activityCount, today = TODAY, seed = 20270114, gaps = 0
   return { activities, items, checkIns };
 }
 
-module.exports = { history, seededRandom };
+module.exports = { history };

@@ -1,6 +1,5 @@
 import type { LeaveGuard } from '@/hooks/useLeaveGuard';
 import { Question } from './Question';
-import { Words } from './Words';
 
 type Props = { guard: LeaveGuard };
 
@@ -9,12 +8,11 @@ export function DiscardQuestion({ guard }: Props) {
   return (
     <Question
       title="Leave without saving?"
+      detail="What you entered here is not saved yet."
       keepLabel="Keep editing"
       dangerLabel="Discard"
       onKeep={guard.stay}
       onDanger={guard.discard}
-    >
-      <Words>What you entered here is not saved yet.</Words>
-    </Question>
+    />
   );
 }

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Emoji } from '@/components/common/Emoji';
 import { GlyphButton } from '@/components/common/GlyphButton';
 import { moveOptions } from '@/components/common/moveOptions';
 import { Strip } from '@/components/common/Strip';
 import { Words } from '@/components/common/Words';
-import { extent } from '@/theme/tokens';
+import { extent, gap } from '@/theme/tokens';
 
 interface Entry {
   id: string;
@@ -26,7 +27,10 @@ export function ReorderRow({ entry, group, handle, onReorder }: Props) {
     <Strip>
       <View style={styles.name}>
         {handle}
-        <Words variant="row">{`${entry.emoji} ${entry.name}`}</Words>
+        <Emoji>{entry.emoji}</Emoji>
+        <Words variant="row" style={styles.words}>
+          {entry.name}
+        </Words>
       </View>
       {(['up', 'down'] as const).map((way, index) => {
         const move = moves[index];
@@ -46,4 +50,5 @@ export function ReorderRow({ entry, group, handle, onReorder }: Props) {
 
 const styles = StyleSheet.create({
   name: { flexGrow: 1, flexBasis: extent.rowWords, maxWidth: '100%', flexDirection: 'row', alignItems: 'center' },
+  words: { padding: gap.sm },
 });

@@ -1,5 +1,3 @@
-import { useState } from 'react';
-
 import { Card } from '@/components/common/Card';
 import { ChoiceGroup } from '@/components/common/Choice';
 import { DiscardQuestion } from '@/components/common/DiscardQuestion';
@@ -33,7 +31,6 @@ const TOO_LONG = `Over ${LEVELS.overwhelmed.maxMinutes} minutes, so it will not 
 export function ActivityEditor({ activity, level }: Props) {
   const go = useGo();
   const { add, change } = useLibraryActions();
-  const [deleting, setDeleting] = useState(false);
   const form = useForm({
     initial: activityForm(activity ?? { energyLevels: level && [level] }),
     problemsOf: activityProblems,
@@ -101,15 +98,8 @@ export function ActivityEditor({ activity, level }: Props) {
             onChoose={(option) => set('category', option)}
           />
         </Card>
-        {activity && (
-          <Pill kind="danger" icon="trash-outline" onPress={() => setDeleting(true)}>
-            Delete activity
-          </Pill>
-        )}
+        {activity && <DeleteActivity activity={activity} onDeleted={onDeleted} />}
       </FurtherDown>
-      {activity && deleting && (
-        <DeleteActivity activity={activity} onClose={() => setDeleting(false)} onDeleted={onDeleted} />
-      )}
       <DiscardQuestion guard={form.guard} />
     </Page>
   );

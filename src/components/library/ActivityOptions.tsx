@@ -2,17 +2,20 @@ import { moveOptions } from '@/components/common/moveOptions';
 import { OptionsPopup } from '@/components/common/OptionsPopup';
 import type { Activity } from '@/data/model';
 import { useActiveActivities, useArchiving, useLibraryActions } from '@/hooks/useLibrary';
+import { useDeleteQuestion } from './useDeleteQuestion';
 
-type Props = { activity: Activity; canReorder: boolean; onDelete: () => void; onClose: () => void };
+type Props = { activity: Activity; canReorder: boolean; onClose: () => void };
 
-export function ActivityOptions({ activity, canReorder, onDelete, onClose }: Props) {
+export function ActivityOptions({ activity, canReorder, onClose }: Props) {
   const active = useActiveActivities();
   const { reorder } = useLibraryActions();
   const toggleArchived = useArchiving();
+  const removal = useDeleteQuestion(activity, onClose);
   return (
     <OptionsPopup
       title={activity.name}
       onClose={onClose}
+      removal={removal}
       options={[
         ...(canReorder && !activity.archived ? moveOptions(active, activity.id, reorder) : []),
         {
@@ -20,7 +23,6 @@ export function ActivityOptions({ activity, canReorder, onDelete, onClose }: Pro
           icon: 'archive-outline',
           onPress: () => toggleArchived(activity),
         },
-        { label: 'Delete', icon: 'trash-outline', danger: true, onPress: onDelete },
       ]}
     />
   );

@@ -1,27 +1,24 @@
+import { useState } from 'react';
+
+import { Pill } from '@/components/common/Pill';
 import { Question } from '@/components/common/Question';
-import { Words } from '@/components/common/Words';
 import type { Activity } from '@/data/model';
-import { confirmDone } from '@/hooks/useAnnouncements';
-import { useLibraryActions, useUpcomingItems } from '@/hooks/useLibrary';
-import { deleteQuestion } from '@/logic/schedule';
+import { useDeleteQuestion } from './useDeleteQuestion';
 
-type Props = { activity: Activity; onClose: () => void; onDeleted?: () => void };
+type Props = { activity: Activity; onDeleted: () => void };
 
-export function DeleteActivity({ activity: { id, name }, onClose, onDeleted }: Props) {
-  const upcoming = useUpcomingItems(id);
-  const { remove } = useLibraryActions();
-
-  function onDelete() {
-    remove(id);
-    onClose();
-    onDeleted?.();
-    confirmDone(`${name} deleted`);
-  }
-
+export function DeleteActivity({ activity, onDeleted }: Props) {
+  const [asking, setAsking] = useState(false);
+  const question = useDeleteQuestion(activity, () => {
+    setAsking(false);
+    onDeleted();
+  });
   return (
-    <Question title={`Delete ${name}?`} keepLabel="Keep it" dangerLabel="Delete" onKeep={onClose} onDanger={onDelete}>
-      <Words variant="strong">{deleteQuestion(upcoming)}</Words>
-      <Words>Today and earlier days keep it.</Words>
-    </Question>
+    <>
+      <Pill kind="danger" icon="trash-outline" onPress={() => setAsking(true)}>
+        Delete activity
+      </Pill>
+      {asking && <Question {...question} onKeep={() => setAsking(false)} />}
+    </>
   );
 }

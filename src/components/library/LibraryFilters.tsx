@@ -2,6 +2,7 @@ import { Choice } from '@/components/common/Choice';
 import { Flow } from '@/components/common/Flow';
 import { LEVEL_ORDER, LEVELS } from '@/data/levels';
 import type { LibraryFilter } from '@/logic/library';
+import { toggled } from '@/logic/order';
 import { ActivitySearch } from './ActivitySearch';
 
 type Props = { filter: LibraryFilter; found: number; onChange: (filter: LibraryFilter) => void };
@@ -16,8 +17,8 @@ export function LibraryFilters({ filter, found, onChange }: Props) {
             key={level}
             role="checkbox"
             label={LEVELS[level].label}
-            checked={filter.level === level}
-            onPress={() => onChange({ ...filter, level: filter.level === level ? null : level })}
+            checked={filter.levels.includes(level)}
+            onPress={() => onChange({ ...filter, levels: toggled(filter.levels, level) })}
           />
         ))}
         <Choice

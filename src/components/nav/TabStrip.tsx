@@ -60,7 +60,7 @@ const styles = StyleSheet.create({
   tabs: { padding: 0 },
   tab: {
     flexGrow: 1,
-    minWidth: extent.tabWords,
+    minWidth: extent.oneWord,
     alignItems: 'center',
     paddingVertical: gap.xs + 2,
     borderRadius: corner.row,

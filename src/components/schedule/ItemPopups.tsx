@@ -1,24 +1,22 @@
 import { moveOptions } from '@/components/common/moveOptions';
 import { OptionsPopup } from '@/components/common/OptionsPopup';
 import { Question } from '@/components/common/Question';
-import { Words } from '@/components/common/Words';
 import type { ScheduleItem } from '@/data/model';
 import { confirmDone } from '@/hooks/useAnnouncements';
 import { useGo } from '@/hooks/useGo';
 import { useScheduleActions } from '@/hooks/useSchedule';
 import type { ItemPopup } from './ItemRow';
 
-type Props = { popup: ItemPopup; dayItems: readonly ScheduleItem[]; onPopup: (popup: ItemPopup | null) => void };
+type Props = { popup: ItemPopup; dayItems: readonly ScheduleItem[]; onClose: () => void };
 
-export function ItemPopups({ popup: { kind, item }, dayItems, onPopup }: Props) {
+export function ItemPopups({ popup: { kind, item }, dayItems, onClose }: Props) {
   const { setStatus, remove, reorder } = useScheduleActions();
   const go = useGo();
   const name = item.nameSnapshot;
-  const close = () => onPopup(null);
 
   const finishWith = (act: () => void, confirmation: string) => () => {
     act();
-    close();
+    onClose();
     confirmDone(confirmation);
   };
   const replan = finishWith(() => setStatus(item, 'planned'), `${name} is back on the plan`);
@@ -27,21 +25,12 @@ export function ItemPopups({ popup: { kind, item }, dayItems, onPopup }: Props) 
     return (
       <Question
         title={`Mark ${name} as not done?`}
+        detail="Its rating will be cleared."
         keepLabel="Keep it done"
         dangerLabel="Mark as not done"
-        onKeep={close}
+        onKeep={onClose}
         onDanger={replan}
-      >
-        <Words>Its rating will be cleared.</Words>
-      </Question>
-    );
-  }
-  if (kind === 'remove') {
-    const onRemove = finishWith(() => remove(item), `${name} removed`);
-    return (
-      <Question title={`Remove ${name}?`} keepLabel="Keep it" dangerLabel="Remove" onKeep={close} onDanger={onRemove}>
-        <Words>It comes off this day only. Your Library does not change.</Words>
-      </Question>
+      />
     );
   }
 
@@ -50,14 +39,20 @@ export function ItemPopups({ popup: { kind, item }, dayItems, onPopup }: Props) 
   return (
     <OptionsPopup
       title={name}
-      onClose={close}
+      onClose={onClose}
       options={[
         { label: 'Change time and duration', icon: 'time-outline', onPress: () => go.itemTime(item) },
         item.status === 'planned' && { label: 'Skip', icon: 'play-skip-forward-outline', onPress: skip },
         item.status === 'skipped' && { label: 'Unskip', icon: 'arrow-undo-outline', onPress: replan },
         ...moveOptions(sameTime, item.id, (ids) => reorder(item.date, ids)),
-        { label: 'Remove', icon: 'trash-outline', danger: true, onPress: () => onPopup({ kind: 'remove', item }) },
       ]}
+      removal={{
+        title: `Remove ${name}?`,
+        detail: 'It comes off this day only. Your Library does not change.',
+        keepLabel: 'Keep it',
+        dangerLabel: 'Remove',
+        onDanger: finishWith(() => remove(item), `${name} removed`),
+      }}
     />
   );
 }

@@ -16,7 +16,7 @@ import { joined, shortMinutes, spokenMinutes } from '@/logic/words';
 import { gap } from '@/theme/tokens';
 import { Stars } from './Stars';
 
-export type ItemPopup = { kind: 'options' | 'untick' | 'remove'; item: ScheduleItem };
+export type ItemPopup = { kind: 'options' | 'untick'; item: ScheduleItem };
 
 type Props = {
   item: ScheduleItem;

@@ -32,7 +32,7 @@ export function Timeline({ items, inFuture }: Props) {
         </Fragment>
       ))}
       {inFuture && <Words tone="soft">You can tick these off on the day.</Words>}
-      {popup && <ItemPopups popup={popup} dayItems={items} onPopup={setPopup} />}
+      {popup && <ItemPopups popup={popup} dayItems={items} onClose={() => setPopup(null)} />}
     </Pile>
   );
 }

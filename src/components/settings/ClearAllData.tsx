@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { Field } from '@/components/common/Field';
 import { Pill } from '@/components/common/Pill';
 import { Question } from '@/components/common/Question';
-import { Words } from '@/components/common/Words';
 import { useStoredData } from '@/hooks/useStoredData';
 import { CLEAR_WORD, isClearWord } from '@/logic/forms';
 
@@ -15,12 +14,12 @@ function ClearQuestion({ onClose }: { onClose: () => void }) {
   return (
     <Question
       title="Clear all data?"
+      detail="This deletes every activity, plan, check-in and setting. It cannot be undone."
       keepLabel="Keep my data"
       dangerLabel="Clear everything"
       onKeep={onClose}
       onDanger={() => (confirmed ? eraseAll() : setTried(true))}
     >
-      <Words>This deletes every activity, plan, check-in and setting. It cannot be undone.</Words>
       <Field
         label={`Type ${CLEAR_WORD} to confirm`}
         value={typed}

@@ -12,6 +12,7 @@ import { useSetting } from '@/hooks/useSettings';
 import { timeOf } from '@/logic/days';
 import { weatherCauses } from '@/logic/weather';
 import { describeSky, outdoorVerdict, temperature, updatedLine } from '@/logic/weatherWords';
+import { extent } from '@/theme/tokens';
 
 type Props = { forecast: WeatherCache; conditions: Conditions | null };
 
@@ -61,5 +62,5 @@ export function ForecastDetail({ forecast, conditions }: Props) {
 
 const styles = StyleSheet.create({
   hour: { rowGap: 0 },
-  sky: { flexGrow: 1 },
+  sky: { flexGrow: 1, flexBasis: extent.oneWord },
 });
