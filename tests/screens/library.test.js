@@ -1,5 +1,6 @@
 import {
   checkInAs,
+  choose,
   control,
   doubleTap,
   goBack,
@@ -20,11 +21,6 @@ const three = () => [
   activity('Cook', { favorite: true }),
   activity('Sing'),
 ];
-
-async function choose(name, option) {
-  await tap(`Options for ${name}`);
-  await tap(option);
-}
 
 test('search and filters narrow the list, and switch reordering off', async () => {
   await launch({ activities: three() }, '/library');

@@ -1,15 +1,10 @@
 import { Share } from 'react-native';
 
-import { control, doubleTap, labels, launch, notSee, rows, see, stored, tap, type } from '../support/app';
+import { choose, control, doubleTap, labels, launch, notSee, rows, see, stored, tap, type } from '../support/app';
 import { device } from '../support/device';
 import { activity, checkIn, daysFrom, doneItem, item, TODAY } from '../support/records';
 
 const planned = (name, more) => item(activity(name), more);
-
-async function choose(name, option) {
-  await tap(`Options for ${name}`);
-  await tap(option);
-}
 
 test('the day runs by start time, then Anytime, with overlaps marked and late ends trimmed', async () => {
   const items = [

@@ -86,6 +86,12 @@ export const libraryRows = () => labels('button', { name: /^Options for/ }).map(
 
 export const stored = () => fromStorage(device.texts);
 
+/** Picks from a row's menu. */
+export async function choose(name, option) {
+  await tap(`Options for ${name}`);
+  await tap(option);
+}
+
 export async function checkInAs(level) {
   await tap(level);
   await tap('Save');

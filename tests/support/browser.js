@@ -102,4 +102,4 @@ const test = base.extend({
   },
 });
 
-module.exports = { test, expect };
+module.exports = { drive, test, expect };
