@@ -1,3 +1,5 @@
+// In a terminal, Metro's progress bar calls Promise.withResolvers, which Node 20 lacks.
+require('@ungap/with-resolvers');
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
