@@ -21,7 +21,7 @@ export function Field({ label, value, onChangeText, hint, problem, limit, multil
   const id = useId();
   const [refusal, setRefusal] = useState<string>();
   const shown = refusal ?? problem;
-  const length = limit ? lengthOf(tidy(value)) : 0;
+  const length = limit && value ? lengthOf(tidy(value)) : 0;
 
   function onChange(text: string) {
     const refused = entryRefusal(text);
