@@ -69,6 +69,26 @@ test('nothing is animated on the way from check-in to the plan', async ({ app, p
   expect(await page.evaluate(() => window.moved)).toEqual([]);
 });
 
+test('a long search result scrolls to its end, and keeps its place behind other screens', async ({ app, page }) => {
+  await app.launch({ activities: Array.from({ length: 80 }, (_, index) => activity(`Thing ${index}`)) }, '/library');
+  await app.type('Search', 'thing');
+  const last = app.control(/^Thing 79,/);
+  await expect(async () => {
+    await page.mouse.move(200, 500);
+    await page.mouse.wheel(0, 900);
+    await expect(last).toBeInViewport({ timeout: 300 });
+  }).toPass({ intervals: [50] });
+  await app.tap('Today', 'tab');
+  await app.tap('Library', 'tab');
+  await app.rest();
+  await expect(last).toBeInViewport();
+  await last.click();
+  await app.rest();
+  await app.tap('Back');
+  await app.rest();
+  await expect(last).toBeInViewport();
+});
+
 test('a day of eight items fits the screen', async ({ app, page }) => {
   await app.launch(history({ days: 1, activityCount: 12, itemsPerDay: 8 }), '/schedule');
   await expect(page.getByRole('checkbox')).toHaveCount(8);
