@@ -1,9 +1,7 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { use } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { inks } from '@/theme/tokens';
-import { GroundContext, type Tone } from './Words';
+import { useInk, type Tone } from './Words';
 
 export type GlyphName = keyof typeof Ionicons.glyphMap;
 
@@ -11,7 +9,7 @@ type Props = { name: GlyphName; size?: number; tone?: Tone };
 
 /** An icon beside words that say the same. Its box keeps its size while the font loads. */
 export function Glyph({ name, size = 22, tone = 'plain' }: Props) {
-  const { color } = inks[use(GroundContext)][tone];
+  const { color } = useInk(tone);
   return (
     <View aria-hidden style={[styles.box, { width: size, height: size }]}>
       <Ionicons name={name} size={size} color={color} />

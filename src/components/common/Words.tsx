@@ -8,10 +8,12 @@ export type Tone = keyof typeof inks.dark;
 /** What the text stands on. Cards set it, so text is readable wherever it is put. */
 export const GroundContext = createContext<keyof typeof inks>('dark');
 
+export const useInk = (tone: Tone) => inks[use(GroundContext)][tone];
+
 type Props = ComponentProps<typeof Text> & { variant?: keyof typeof lettering; tone?: Tone };
 
 export function Words({ variant = 'body', tone = 'plain', style, ...rest }: Props) {
-  const ink = inks[use(GroundContext)][tone];
+  const ink = useInk(tone);
   return (
     <Text
       {...rest}
