@@ -3,7 +3,7 @@ import { useCallback, useEffect, useRef } from 'react';
 import type { HostInstance } from 'react-native';
 import Toast from 'react-native-toast-message';
 
-import { announce, arriveAt, keepFocus } from '@/services/screenReader';
+import { announce, focusHeading, keepFocus } from '@/services/screenReader';
 
 /** Speaks a message when it appears or changes. */
 export function useAnnounce(message: string | null | undefined | false) {
@@ -23,11 +23,11 @@ export function useAnnounceChanges(message: string) {
 }
 
 /** A ref for a screen's heading. Focus goes to it whenever the screen is shown. */
-export function useArrival(title: string) {
+export function useHeadingFocus(title: string) {
   const heading = useRef<HostInstance>(null);
   useFocusEffect(
     useCallback(() => {
-      if (heading.current) arriveAt(heading.current, title);
+      if (heading.current) focusHeading(heading.current, title);
     }, [title]),
   );
   return heading;
@@ -36,7 +36,7 @@ export function useArrival(title: string) {
 let confirming = false;
 
 /** Shows and speaks a short confirmation. */
-export function confirmDone(message: string) {
+export function showToast(message: string) {
   confirming = true;
   Toast.show({ text1: message });
   announce(message);

@@ -6,7 +6,7 @@ import { useLeaveGuard } from './useLeaveGuard';
 interface Options<Values> {
   initial: Values;
   /** Messages by field, in the order of the fields on the screen. */
-  problemsOf: (values: Values) => Partial<Record<keyof Values, string>>;
+  validate: (values: Values) => Partial<Record<keyof Values, string>>;
   /** Returns a refusal if nothing could be saved. */
   save: (values: Values) => string | undefined | void;
   onSaved: () => void;
@@ -16,10 +16,10 @@ interface Options<Values> {
 
 type TextFields<Values> = { [Name in keyof Values]: Values[Name] extends string ? Name : never }[keyof Values] & string;
 
-/** A form that saves once, shows its problems from the first try on, and does not lose typing unasked. */
+/** A form that saves once, shows its errors from the first try on, and does not lose typing unasked. */
 export function useForm<Values extends FormikValues>({
   initial,
-  problemsOf,
+  validate,
   save,
   onSaved,
   worthKeeping,
@@ -30,7 +30,7 @@ export function useForm<Values extends FormikValues>({
 
   const { values, dirty, submitCount, setFieldValue, submitForm } = useFormik<Values>({
     initialValues: initial,
-    validate: problemsOf,
+    validate: validate,
     validateOnChange: false,
     validateOnBlur: false,
     async onSubmit(valid) {
@@ -42,24 +42,24 @@ export function useForm<Values extends FormikValues>({
     },
   });
   const guard = useLeaveGuard(worthKeeping ? worthKeeping(values) : dirty);
-  const problems = submitCount > 0 ? problemsOf(values) : ({} as ReturnType<typeof problemsOf>);
+  const errors = submitCount > 0 ? validate(values) : ({} as ReturnType<typeof validate>);
   const set: <Name extends keyof Values & string>(name: Name, value: Values[Name]) => void = setFieldValue;
 
   return {
     values,
-    problems,
+    errors,
     refusal,
     guard,
     set,
     /** The props of a text field. */
     field: (name: TextFields<Values>) => ({
       value: values[name] as string,
-      problem: problems[name],
+      error: errors[name],
       onChangeText: (text: string) => set(name, text as Values[typeof name]),
       ref: (input: { focus(): void } | null) => void inputs.current.set(name, input),
     }),
     async submit() {
-      inputs.current.get(Object.keys(problemsOf(values))[0] ?? '')?.focus();
+      inputs.current.get(Object.keys(validate(values))[0] ?? '')?.focus();
       if (!(await submitForm())) return;
       guard.release();
       onSaved();

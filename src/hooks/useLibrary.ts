@@ -5,11 +5,11 @@ import { upcomingItems } from '@/logic/schedule';
 import { addActivities, addStarters, changeActivity, deleteActivity } from '@/storage/actions/library';
 import { selectActivities, selectActivity } from '@/storage/selectors';
 import { activitiesReordered } from '@/storage/slices/activities';
-import { confirmDone } from './useAnnouncements';
+import { showToast } from './useAnnouncements';
 import { useToday } from './useClock';
-import { usePlanner, usePlannerDispatch } from './useStore';
+import { useAppSelector, useAppDispatch } from './useStore';
 
-export const useActivities = () => usePlanner(selectActivities);
+export const useActivities = () => useAppSelector(selectActivities);
 
 /** The activities that are not archived, in the person's order. */
 export function useActiveActivities() {
@@ -17,15 +17,15 @@ export function useActiveActivities() {
   return useMemo(() => activities.filter(({ archived }) => !archived), [activities]);
 }
 
-export const useActivity = (id: string) => usePlanner((state) => selectActivity(state, id));
+export const useActivity = (id: string) => useAppSelector((state) => selectActivity(state, id));
 
 export function useUpcomingItems(activityId: string) {
-  const items = usePlanner((state) => state.items);
+  const items = useAppSelector((state) => state.items);
   return upcomingItems(items, activityId, useToday());
 }
 
 export function useLibraryActions() {
-  const dispatch = usePlannerDispatch();
+  const dispatch = useAppDispatch();
   return useMemo(
     () => ({
       add: (details: ActivityDetails) => dispatch(addActivities([details])),
@@ -43,6 +43,6 @@ export function useArchiving() {
   const { change } = useLibraryActions();
   return ({ id, name, archived }: Activity) => {
     change(id, { archived: !archived });
-    confirmDone(archived ? `${name} restored` : `${name} moved to Archived`);
+    showToast(archived ? `${name} restored` : `${name} moved to Archived`);
   };
 }

@@ -4,12 +4,12 @@ import type { Activity, Day, ScheduleItem, Timing } from '@/data/model';
 import { addItems, rate, retime, setStatus } from '@/storage/actions/plan';
 import { selectDayItems } from '@/storage/selectors';
 import { itemRemoved, itemsReordered } from '@/storage/slices/items';
-import { usePlanner, usePlannerDispatch } from './useStore';
+import { useAppSelector, useAppDispatch } from './useStore';
 
-export const useDayItems = (day: Day) => usePlanner((state) => selectDayItems(state, day));
+export const useDayItems = (day: Day) => useAppSelector((state) => selectDayItems(state, day));
 
 export function useScheduleActions() {
-  const dispatch = usePlannerDispatch();
+  const dispatch = useAppDispatch();
   return useMemo(
     () => ({
       add: (day: Day, activity: Activity, timing: Timing) =>

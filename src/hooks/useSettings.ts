@@ -6,17 +6,17 @@ import { openLink } from '@/services/links';
 import { openPhoneSettings } from '@/services/location';
 import { switchLocationOn } from '@/storage/actions/weather';
 import { locationSwitchedOff, settingsChanged } from '@/storage/slices/settings';
-import { usePlanner, usePlannerDispatch } from './useStore';
+import { useAppSelector, useAppDispatch } from './useStore';
 
-export const useSetting = <Name extends keyof Settings>(name: Name) => usePlanner((state) => state.settings[name]);
+export const useSetting = <Name extends keyof Settings>(name: Name) => useAppSelector((state) => state.settings[name]);
 
 export function useChangeSettings() {
-  const dispatch = usePlannerDispatch();
+  const dispatch = useAppDispatch();
   return (changes: Partial<Settings>) => dispatch(settingsChanged(changes));
 }
 
 export function useLocationSwitch() {
-  const dispatch = usePlannerDispatch();
+  const dispatch = useAppDispatch();
   const enabled = useSetting('locationEnabled');
   const asked = useSetting('locationAsked');
   const [blocked, setBlocked] = useState(false);

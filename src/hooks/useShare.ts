@@ -4,10 +4,10 @@ import type { Day } from '@/data/model';
 import { buildShareText } from '@/logic/shareText';
 import { copyText, openShareSheet } from '@/services/share';
 import { selectDayItems, selectLatestCheckIn } from '@/storage/selectors';
-import { usePlannerStore } from './useStore';
+import { useAppStore } from './useStore';
 
 export function useShare(day: Day) {
-  const store = usePlannerStore();
+  const store = useAppStore();
   const [textToCopy, setTextToCopy] = useState<string | null>(null);
   return {
     /** Set when there is no share sheet, so the text has to be shown instead. */

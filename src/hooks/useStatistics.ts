@@ -3,13 +3,13 @@ import { useMemo } from 'react';
 import { rangeStart, recordsBetween } from '@/logic/days';
 import { computeStatistics, type Range } from '@/logic/statistics';
 import { useToday } from './useClock';
-import { usePlanner } from './useStore';
+import { useAppSelector } from './useStore';
 
 export function useStatistics(range: Range) {
   const today = useToday();
-  const activities = usePlanner((state) => state.activities);
-  const items = usePlanner((state) => state.items);
-  const checkIns = usePlanner((state) => state.checkIns);
+  const activities = useAppSelector((state) => state.activities);
+  const items = useAppSelector((state) => state.items);
+  const checkIns = useAppSelector((state) => state.checkIns);
   return useMemo(() => {
     const first = rangeStart(today, range);
     return computeStatistics({

@@ -1,7 +1,7 @@
 import { useDispatch, useSelector, useStore } from 'react-redux';
 
-import type { PlannerDispatch, PlannerState } from '@/storage/store';
+import type { AppDispatch, RootState } from '@/storage/store';
 
-export const usePlanner = useSelector.withTypes<PlannerState>();
-export const usePlannerDispatch = useDispatch.withTypes<PlannerDispatch>();
-export const usePlannerStore = useStore<PlannerState>;
+export const useAppSelector = useSelector.withTypes<RootState>();
+export const useAppDispatch = useDispatch.withTypes<AppDispatch>();
+export const useAppStore = useStore<RootState>;

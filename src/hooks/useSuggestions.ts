@@ -6,7 +6,7 @@ import { toggled } from '@/logic/order';
 import { isSameList, leftOutByWeather, RATING_DAYS, suggestActivities } from '@/logic/suggestions';
 import { weatherCauses } from '@/logic/weather';
 import { addSuggested } from '@/storage/actions/plan';
-import { usePlanner, usePlannerDispatch, usePlannerStore } from './useStore';
+import { useAppSelector, useAppDispatch, useAppStore } from './useStore';
 import { useForecast } from './useWeather';
 
 const causesOf = (conditions: Conditions | null) => conditions && weatherCauses(conditions);
@@ -17,9 +17,9 @@ const penaltyOf = (conditions: Conditions | null) => causesOf(conditions)?.join(
  * so that no row moves under a finger. Newer weather changes the badges, and the order only on `update`.
  */
 export function useSuggestions({ level, date: today }: CheckIn) {
-  const store = usePlannerStore();
-  const dispatch = usePlannerDispatch();
-  const activities = usePlanner((state) => state.activities);
+  const store = useAppStore();
+  const dispatch = useAppDispatch();
+  const activities = useAppSelector((state) => state.activities);
   const { forecast, conditions } = useForecast();
   const [items] = useState(() => recordsBetween(store.getState().items, rangeStart(today, RATING_DAYS), today));
   const [weather, setWeather] = useState(conditions);

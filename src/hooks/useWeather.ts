@@ -4,11 +4,11 @@ import { useCallback, useSyncExternalStore } from 'react';
 import { rainAhead } from '@/logic/weather';
 import { now, watchClock } from '@/services/clock';
 import { askForWeather, refreshForecast } from '@/storage/actions/weather';
-import { usePlanner, usePlannerDispatch } from './useStore';
+import { useAppSelector, useAppDispatch } from './useStore';
 
 /** Keeps the forecast fresh while the screen is open, so that the suggestions never wait for it. */
 export function useForecastAhead() {
-  const dispatch = usePlannerDispatch();
+  const dispatch = useAppDispatch();
   useFocusEffect(
     useCallback(() => {
       const refresh = () => dispatch(refreshForecast());
@@ -20,7 +20,7 @@ export function useForecastAhead() {
 
 /** The last forecast, and the conditions that it gives for this moment. */
 export function useForecast() {
-  const forecast = usePlanner((state) => state.weather);
+  const forecast = useAppSelector((state) => state.weather);
   const rain = useSyncExternalStore(watchClock, () => rainAhead(forecast, now()));
   return { forecast, conditions: forecast && rain !== null ? { ...forecast.current, precipNextHourMm: rain } : null };
 }
@@ -29,8 +29,8 @@ export type WeatherStatus = 'unasked' | 'off' | 'loading' | 'unavailable';
 
 /** Why there is no forecast to show, and the ways to get one. */
 export function useWeatherAccess() {
-  const dispatch = usePlannerDispatch();
-  const status = usePlanner(({ settings, forecastCall }): WeatherStatus => {
+  const dispatch = useAppDispatch();
+  const status = useAppSelector(({ settings, forecastCall }): WeatherStatus => {
     if (!settings.locationAsked) return 'unasked';
     if (!settings.locationEnabled) return 'off';
     return forecastCall.failure && forecastCall.id === null ? 'unavailable' : 'loading';

@@ -2,14 +2,14 @@ import { DEFAULT_CATEGORY, DEFAULT_EMOJI } from '@/data/defaults';
 import { LEVEL_ORDER } from '@/data/levels';
 import { LIMITS } from '@/data/limits';
 import type { ActivityDetails, EnergyLevel, Timing } from '@/data/model';
-import { isOneEmoji, lengthProblem, plainDigits, tidy } from './text';
+import { isOneEmoji, lengthError, plainDigits, tidy } from './text';
 import { readTime } from './times';
 
-type Problems<Form> = Partial<Record<keyof Form, string>>;
+type FormErrors<Form> = Partial<Record<keyof Form, string>>;
 
 // Formik takes any key as an error, even one whose value is undefined.
-const onlyFound = <Form>(problems: Problems<Form>) =>
-  Object.fromEntries(Object.entries(problems).filter(([, problem]) => problem)) as Problems<Form>;
+const onlyFound = <Form>(errors: FormErrors<Form>) =>
+  Object.fromEntries(Object.entries(errors).filter(([, error]) => error)) as FormErrors<Form>;
 
 /** Minutes, null for a blank, or undefined for text that is not allowed. */
 export function readDuration(typed: string): number | null | undefined {
@@ -21,7 +21,7 @@ export function readDuration(typed: string): number | null | undefined {
 
 export const DURATION_HINT = `Optional. From ${LIMITS.minMinutes} to ${LIMITS.maxMinutes}.`;
 
-const durationProblem = (typed: string) =>
+const durationError = (typed: string) =>
   readDuration(typed) === undefined
     ? `Use a whole number from ${LIMITS.minMinutes} to ${LIMITS.maxMinutes}, or leave it blank.`
     : undefined;
@@ -40,14 +40,14 @@ export const activityForm = (details: Partial<ActivityDetails>): ActivityForm =>
   category: details.category ?? DEFAULT_CATEGORY,
 });
 
-export function activityProblems(form: ActivityForm) {
+export function validateActivity(form: ActivityForm) {
   const emoji = tidy(form.emoji);
   return onlyFound<ActivityForm>({
-    name: tidy(form.name) ? lengthProblem(form.name, LIMITS.name) : `Enter a name of 1 to ${LIMITS.name} characters.`,
+    name: tidy(form.name) ? lengthError(form.name, LIMITS.name) : `Enter a name of 1 to ${LIMITS.name} characters.`,
     emoji: emoji && !isOneEmoji(emoji) ? `Use one emoji, or leave it blank for ${DEFAULT_EMOJI}.` : undefined,
-    description: lengthProblem(form.description, LIMITS.description),
+    description: lengthError(form.description, LIMITS.description),
     energyLevels: form.energyLevels.length === 0 ? 'Choose at least one energy level.' : undefined,
-    duration: durationProblem(form.duration),
+    duration: durationError(form.duration),
   });
 }
 
@@ -66,10 +66,10 @@ export interface CheckInForm {
   note: string;
 }
 
-export const checkInProblems = ({ level, note }: CheckInForm) =>
+export const validateCheckIn = ({ level, note }: CheckInForm) =>
   onlyFound<CheckInForm>({
     level: level ? undefined : 'Choose how you feel, then save.',
-    note: lengthProblem(note, LIMITS.note),
+    note: lengthError(note, LIMITS.note),
   });
 
 export interface TimingForm {
@@ -82,10 +82,10 @@ export const timingForm = ({ startTime, durationMin }: Timing): TimingForm => ({
   duration: String(durationMin ?? ''),
 });
 
-export const timingProblems = ({ start, duration }: TimingForm) =>
+export const validateTiming = ({ start, duration }: TimingForm) =>
   onlyFound<TimingForm>({
     start: tidy(start) && !readTime(start) ? 'Use a time such as 9:30, 14:00 or 2 pm, or leave it blank.' : undefined,
-    duration: durationProblem(duration),
+    duration: durationError(duration),
   });
 
 export const readTiming = ({ start, duration }: TimingForm): Timing => ({

@@ -50,7 +50,7 @@ export function entryRefusal(text: string): string | undefined {
   return undefined;
 }
 
-export function lengthProblem(text: string, limit: number): string | undefined {
+export function lengthError(text: string, limit: number): string | undefined {
   const length = lengthOf(tidy(text));
   return length > limit ? `Use ${limit} characters or fewer. This has ${length}.` : undefined;
 }

@@ -1,16 +1,16 @@
 import { useState } from 'react';
 
-import { Invitation } from '@/components/common/Invitation';
-import { ListPage } from '@/components/common/ListPage';
-import { Pill } from '@/components/common/Pill';
-import { Strip } from '@/components/common/Strip';
-import { Words } from '@/components/common/Words';
+import { ListPage } from '@/components/layout/ListPage';
 import { ActivitySearch } from '@/components/library/ActivitySearch';
 import { ActivitySummary } from '@/components/library/ActivitySummary';
 import { EmptyLibrary } from '@/components/library/EmptyLibrary';
 import { forLinkedDay } from '@/components/schedule/forLinkedDay';
-import { useGo } from '@/hooks/useGo';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ListItemFrame } from '@/components/ui/ListItem';
 import { useActiveActivities, useActivities } from '@/hooks/useLibrary';
+import { useNavigate } from '@/hooks/useNavigate';
 import { longDay } from '@/logic/days';
 import { searchActivities } from '@/logic/search';
 
@@ -19,7 +19,7 @@ export const AddToDayPage = forLinkedDay(function AddToDay({ day }) {
   const libraryEmpty = useActivities().length === 0;
   const [query, setQuery] = useState('');
   const found = searchActivities(activities, query);
-  const go = useGo();
+  const navigate = useNavigate();
   return (
     <ListPage
       back
@@ -28,19 +28,19 @@ export const AddToDayPage = forLinkedDay(function AddToDay({ day }) {
       entries={found}
       foundBy={query}
       renderEntry={(activity) => (
-        <Strip>
-          <ActivitySummary activity={activity} onPress={() => go.newItem(day, activity.id)} />
-        </Strip>
+        <ListItemFrame>
+          <ActivitySummary activity={activity} onPress={() => navigate.newItem(day, activity.id)} />
+        </ListItemFrame>
       )}
     >
       {libraryEmpty && <EmptyLibrary />}
       {!libraryEmpty && activities.length === 0 && (
-        <Invitation title="Your activities are all archived" detail="Restore one in the Library, or add a new one.">
-          <Pill onPress={go.library}>Go to Library</Pill>
-        </Invitation>
+        <EmptyState title="Your activities are all archived" detail="Restore one in the Library, or add a new one.">
+          <Button onPress={navigate.library}>Go to Library</Button>
+        </EmptyState>
       )}
       {activities.length > 0 && <ActivitySearch query={query} found={found.length} onChange={setQuery} />}
-      {activities.length > 0 && found.length === 0 && <Words>No activities match. Try other words.</Words>}
+      {activities.length > 0 && found.length === 0 && <AppText>No activities match. Try other words.</AppText>}
     </ListPage>
   );
 });

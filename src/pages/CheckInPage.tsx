@@ -1,29 +1,29 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { DiscardQuestion } from '@/components/common/DiscardQuestion';
-import { Field } from '@/components/common/Field';
-import { Page } from '@/components/common/Page';
-import { Pill } from '@/components/common/Pill';
-import { Problem } from '@/components/common/Problem';
+import { DiscardDialog } from '@/components/dialogs/DiscardDialog';
+import { Page } from '@/components/layout/Page';
 import { LevelTiles } from '@/components/mood/LevelTiles';
+import { Button } from '@/components/ui/Button';
+import { ErrorText } from '@/components/ui/ErrorText';
+import { TextField } from '@/components/ui/TextField';
 import { LIMITS } from '@/data/limits';
 import { useSaveCheckIn } from '@/hooks/useCheckIn';
 import { useForm } from '@/hooks/useForm';
-import { useGo } from '@/hooks/useGo';
+import { useNavigate } from '@/hooks/useNavigate';
 import { useForecastAhead } from '@/hooks/useWeather';
-import { checkInProblems, readLevel, type CheckInForm } from '@/logic/forms';
+import { validateCheckIn, readLevel, type CheckInForm } from '@/logic/forms';
 import { tidy } from '@/logic/text';
 
 export function CheckInPage() {
   const params = useLocalSearchParams();
   const saveCheckIn = useSaveCheckIn();
-  const go = useGo();
+  const navigate = useNavigate();
   useForecastAhead();
   const form = useForm<CheckInForm>({
     initial: { level: readLevel(params.level), note: '' },
-    problemsOf: checkInProblems,
+    validate: validateCheckIn,
     save: ({ level, note }) => level && saveCheckIn(level, note),
-    onSaved: go.suggestionsInstead,
+    onSaved: navigate.suggestionsInstead,
     worthKeeping: ({ note }) => tidy(note) !== '',
   });
   return (
@@ -33,20 +33,20 @@ export function CheckInPage() {
       subtitle="Pick the closest. You can change it any time."
       footer={
         <>
-          <Problem>{form.problems.level}</Problem>
-          <Pill onPress={form.submit}>Save</Pill>
+          <ErrorText>{form.errors.level}</ErrorText>
+          <Button onPress={form.submit}>Save</Button>
         </>
       }
     >
       <LevelTiles chosen={form.values.level} onChoose={(level) => form.set('level', level)} />
-      <Field
+      <TextField
         label="Note (optional)"
         hint="Just for you. It is never shared."
         limit={LIMITS.note}
         multiline
         {...form.field('note')}
       />
-      <DiscardQuestion guard={form.guard} />
+      <DiscardDialog guard={form.guard} />
     </Page>
   );
 }

@@ -1,14 +1,14 @@
 import { useIsFocused, type ErrorBoundaryProps } from 'expo-router';
 import { useEffect, useRef } from 'react';
 
-import { Invitation } from '@/components/common/Invitation';
-import { Page } from '@/components/common/Page';
-import { Pill } from '@/components/common/Pill';
-import { useGo } from '@/hooks/useGo';
+import { Page } from '@/components/layout/Page';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { useNavigate } from '@/hooks/useNavigate';
 
 /** Stands in for one screen that crashed. The store lives above it, so even unsaved changes are kept. */
 export function CrashPage({ retry }: ErrorBoundaryProps) {
-  const go = useGo();
+  const navigate = useNavigate();
   const focused = useIsFocused();
   const seen = useRef(false);
 
@@ -19,15 +19,15 @@ export function CrashPage({ retry }: ErrorBoundaryProps) {
   }, [focused, retry]);
 
   function onPress() {
-    go.today();
+    navigate.today();
     retry();
   }
 
   return (
     <Page title="Something went wrong">
-      <Invitation title="This screen could not be shown" detail="Your plans and activities are safe.">
-        <Pill onPress={onPress}>Go to Today</Pill>
-      </Invitation>
+      <EmptyState title="This screen could not be shown" detail="Your plans and activities are safe.">
+        <Button onPress={onPress}>Go to Today</Button>
+      </EmptyState>
     </Page>
   );
 }

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
-import { DeadEnd } from '@/components/common/DeadEnd';
+import { NotFound } from '@/components/layout/NotFound';
 import { ActivityEditor } from '@/components/library/ActivityEditor';
 import { useActivity } from '@/hooks/useLibrary';
 
@@ -11,7 +11,7 @@ function EditActivity({ id }: { id: string }) {
   return activity ? (
     <ActivityEditor activity={activity} />
   ) : (
-    <DeadEnd reason="That activity is no longer in your Library" />
+    <NotFound reason="That activity is no longer in your Library" />
   );
 }
 

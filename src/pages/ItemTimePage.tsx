@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { DeadEnd } from '@/components/common/DeadEnd';
+import { NotFound } from '@/components/layout/NotFound';
 import { forLinkedDay } from '@/components/schedule/forLinkedDay';
 import { TimingEditor } from '@/components/schedule/TimingEditor';
 import { useActivity } from '@/hooks/useLibrary';
@@ -25,7 +25,7 @@ export const ItemTimePage = forLinkedDay(function ItemTime({ day }) {
       />
     );
   }
-  if (!activity) return <DeadEnd reason="That item is no longer here" />;
+  if (!activity) return <NotFound reason="That item is no longer here" />;
   return (
     <TimingEditor
       name={activity.name}

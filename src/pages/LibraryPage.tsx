@@ -1,25 +1,25 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { Pile } from '@/components/common/Flow';
-import { Heading } from '@/components/common/Heading';
-import { Invitation } from '@/components/common/Invitation';
-import { ListPage } from '@/components/common/ListPage';
-import { Pill } from '@/components/common/Pill';
-import { ActivityOptions } from '@/components/library/ActivityOptions';
+import { Column } from '@/components/layout/Column';
+import { ListPage } from '@/components/layout/ListPage';
+import { ActivityMenu } from '@/components/library/ActivityMenu';
 import { ActivityRow } from '@/components/library/ActivityRow';
 import { AddActivityButton } from '@/components/library/AddActivityButton';
 import { EmptyLibrary } from '@/components/library/EmptyLibrary';
 import { LibraryFilters } from '@/components/library/LibraryFilters';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Heading } from '@/components/ui/Heading';
 import type { Activity } from '@/data/model';
-import { useGo } from '@/hooks/useGo';
 import { useActivities } from '@/hooks/useLibrary';
+import { useNavigate } from '@/hooks/useNavigate';
 import { filterLibrary, isFiltering, NO_FILTER } from '@/logic/library';
-import { frame } from '@/theme/tokens';
+import { layoutStyles } from '@/theme/tokens';
 
 export function LibraryPage() {
   const activities = useActivities();
-  const go = useGo();
+  const navigate = useNavigate();
   const [filter, setFilter] = useState(NO_FILTER);
   const [optionsFor, setOptionsFor] = useState<Activity | null>(null);
   const found = filterLibrary(activities, filter);
@@ -28,36 +28,34 @@ export function LibraryPage() {
   const empty = activities.length === 0;
 
   return (
-    <View style={frame.fill}>
+    <View style={layoutStyles.fill}>
       <ListPage
         title="Library"
         actions={
           activities.length > 1 && (
-            <Pill kind="header" icon="swap-vertical" disabled={!canReorder} onPress={go.reorderLibrary}>
+            <Button variant="header" icon="swap-vertical" disabled={!canReorder} onPress={navigate.reorderLibrary}>
               Reorder
-            </Pill>
+            </Button>
           )
         }
         entries={found}
         foundBy={filter}
         renderEntry={(activity) => (
-          <Pile>
+          <Column>
             {activity === firstArchived && <Heading>Archived</Heading>}
             <ActivityRow activity={activity} onOptions={setOptionsFor} />
-          </Pile>
+          </Column>
         )}
       >
         {empty ? <EmptyLibrary /> : <LibraryFilters filter={filter} found={found.length} onChange={setFilter} />}
         {!empty && found.length === 0 && (
-          <Invitation title="No activities match">
-            <Pill onPress={() => setFilter(NO_FILTER)}>Show all</Pill>
-          </Invitation>
+          <EmptyState title="No activities match">
+            <Button onPress={() => setFilter(NO_FILTER)}>Show all</Button>
+          </EmptyState>
         )}
       </ListPage>
       {!empty && <AddActivityButton />}
-      {optionsFor && (
-        <ActivityOptions activity={optionsFor} canReorder={canReorder} onClose={() => setOptionsFor(null)} />
-      )}
+      {optionsFor && <ActivityMenu activity={optionsFor} canReorder={canReorder} onClose={() => setOptionsFor(null)} />}
     </View>
   );
 }

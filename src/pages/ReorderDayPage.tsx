@@ -1,4 +1,4 @@
-import { Reorderer } from '@/components/gestures/Reorderer';
+import { ReorderList } from '@/components/gestures/ReorderList';
 import { forLinkedDay } from '@/components/schedule/forLinkedDay';
 import { useDayItems, useScheduleActions } from '@/hooks/useSchedule';
 import { reorderableGroups } from '@/logic/schedule';
@@ -10,7 +10,7 @@ export const ReorderDayPage = forLinkedDay(function ReorderDay({ day }) {
     entries: entries.map(({ id, emojiSnapshot, nameSnapshot }) => ({ id, emoji: emojiSnapshot, name: nameSnapshot })),
   }));
   return (
-    <Reorderer
+    <ReorderList
       title="Reorder the day"
       subtitle="Drag a handle or use the arrows. Items at different times stay in time order."
       groups={groups}

@@ -1,17 +1,17 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { DeadEnd, NOT_A_DATE } from '@/components/common/DeadEnd';
-import { Flow } from '@/components/common/Flow';
-import { Invitation } from '@/components/common/Invitation';
-import { Page } from '@/components/common/Page';
-import { Pill } from '@/components/common/Pill';
+import { NotFound, NOT_A_DATE } from '@/components/layout/NotFound';
+import { Page } from '@/components/layout/Page';
+import { Row } from '@/components/layout/Row';
 import { DaySwitcher } from '@/components/schedule/DaySwitcher';
 import { ShareButton } from '@/components/schedule/ShareButton';
 import { Timeline } from '@/components/schedule/Timeline';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
 import type { Day } from '@/data/model';
 import { useAnnounceChanges } from '@/hooks/useAnnouncements';
 import { useToday } from '@/hooks/useClock';
-import { useGo } from '@/hooks/useGo';
+import { useNavigate } from '@/hooks/useNavigate';
 import { useDayItems } from '@/hooks/useSchedule';
 import { dayTitle, isDay } from '@/logic/days';
 import { reorderableGroups } from '@/logic/schedule';
@@ -20,38 +20,38 @@ type Props = { day: Day; today: Day; onDay: (day: Day) => void };
 
 function DaySchedule({ day, today, onDay }: Props) {
   const items = useDayItems(day);
-  const go = useGo();
+  const navigate = useNavigate();
   const subtitle = dayTitle(day, today);
   useAnnounceChanges(subtitle);
   const add = (
-    <Pill icon="add" onPress={() => go.addToDay(day)}>
+    <Button icon="add" onPress={() => navigate.addToDay(day)}>
       Add
-    </Pill>
+    </Button>
   );
   return (
     <Page title="Schedule" subtitle={subtitle} actions={<ShareButton day={day} disabled={items.length === 0} />}>
-      <Flow>
+      <Row>
         <DaySwitcher day={day} today={today} onChange={onDay} />
         {items.length > 0 && add}
-      </Flow>
+      </Row>
       {items.length > 0 ? (
         <Timeline key={day} items={items} inFuture={day > today} />
       ) : (
-        <Invitation
+        <EmptyState
           illustrated
           title="Nothing planned"
           detail="Add something from your Library, or check in for ideas for today."
         >
           {add}
-          <Pill kind="outline" onPress={() => go.checkIn()}>
+          <Button variant="outline" onPress={() => navigate.checkIn()}>
             Check in
-          </Pill>
-        </Invitation>
+          </Button>
+        </EmptyState>
       )}
       {reorderableGroups(items).length > 0 && (
-        <Pill kind="plain" icon="swap-vertical" onPress={() => go.reorderDay(day)}>
+        <Button variant="text" icon="swap-vertical" onPress={() => navigate.reorderDay(day)}>
           Reorder
-        </Pill>
+        </Button>
       )}
     </Page>
   );
@@ -60,7 +60,7 @@ function DaySchedule({ day, today, onDay }: Props) {
 export function SchedulePage() {
   const today = useToday();
   const { date = today } = useLocalSearchParams();
-  const { showDay } = useGo();
+  const { showDay } = useNavigate();
   if (isDay(date)) return <DaySchedule day={date} today={today} onDay={showDay} />;
-  return <DeadEnd reason={NOT_A_DATE} way={{ label: "Show today's plan", onPress: () => showDay(today) }} />;
+  return <NotFound reason={NOT_A_DATE} way={{ label: "Show today's plan", onPress: () => showDay(today) }} />;
 }

@@ -1,9 +1,9 @@
 import { useIsFocused } from 'expo-router';
 import { useDeferredValue, useState } from 'react';
 
-import { ChoiceGroup } from '@/components/common/Choice';
-import { Page } from '@/components/common/Page';
+import { Page } from '@/components/layout/Page';
 import { RangeFigures } from '@/components/statistics/RangeFigures';
+import { ChipGroup } from '@/components/ui/ChipGroup';
 import { RANGES, type Range } from '@/logic/statistics';
 
 export function StatisticsPage() {
@@ -14,7 +14,7 @@ export function StatisticsPage() {
   const focused = useIsFocused();
   return (
     <Page title="Statistics" subtitle="Patterns in your days, just for you.">
-      <ChoiceGroup
+      <ChipGroup
         label="Range"
         hideLabel
         options={RANGES}

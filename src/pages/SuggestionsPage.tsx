@@ -1,30 +1,30 @@
 import { useState } from 'react';
 
-import { Invitation } from '@/components/common/Invitation';
-import { Page } from '@/components/common/Page';
-import { Pill } from '@/components/common/Pill';
+import { Page } from '@/components/layout/Page';
 import { SuggestionList } from '@/components/suggestions/SuggestionList';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { useLatestCheckIn } from '@/hooks/useCheckIn';
 import { useToday } from '@/hooks/useClock';
-import { useGo } from '@/hooks/useGo';
+import { useNavigate } from '@/hooks/useNavigate';
 import { useForecastAhead } from '@/hooks/useWeather';
 
 export function SuggestionsPage() {
   const today = useToday();
   const [openedOn] = useState(today);
   const checkIn = useLatestCheckIn(today);
-  const go = useGo();
+  const navigate = useNavigate();
   useForecastAhead();
 
   if (checkIn) return <SuggestionList key={checkIn.id} checkIn={checkIn} />;
   return (
     <Page back title="Suggestions">
-      <Invitation
+      <EmptyState
         title={today === openedOn ? 'No check-in yet today' : "It's a new day"}
         detail="Check in to get a list that suits how you feel now."
       >
-        <Pill onPress={() => go.checkInInstead()}>Check in</Pill>
-      </Invitation>
+        <Button onPress={() => navigate.checkInInstead()}>Check in</Button>
+      </EmptyState>
     </Page>
   );
 }

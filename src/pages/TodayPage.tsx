@@ -1,30 +1,30 @@
-import { Page } from '@/components/common/Page';
-import { Pill } from '@/components/common/Pill';
+import { Page } from '@/components/layout/Page';
 import { CheckInPrompt } from '@/components/today/CheckInPrompt';
-import { PlanGlance } from '@/components/today/PlanGlance';
+import { PlanSummary } from '@/components/today/PlanSummary';
+import { Button } from '@/components/ui/Button';
 import { WeatherCard } from '@/components/weather/WeatherCard';
 import { useToday } from '@/hooks/useClock';
-import { useGo } from '@/hooks/useGo';
+import { useNavigate } from '@/hooks/useNavigate';
 import { useForecastAhead } from '@/hooks/useWeather';
 import { longDay } from '@/logic/days';
 
 export function TodayPage() {
   const today = useToday();
-  const go = useGo();
+  const navigate = useNavigate();
   useForecastAhead();
   return (
     <Page
       title="Today"
       subtitle={longDay(today)}
       actions={
-        <Pill kind="header" icon="settings-outline" onPress={go.settings}>
+        <Button variant="header" icon="settings-outline" onPress={navigate.settings}>
           Settings
-        </Pill>
+        </Button>
       }
     >
       <WeatherCard />
       <CheckInPrompt today={today} />
-      <PlanGlance today={today} />
+      <PlanSummary today={today} />
     </Page>
   );
 }

@@ -1,5 +1,5 @@
-import { DeadEnd } from '@/components/common/DeadEnd';
+import { NotFound } from '@/components/layout/NotFound';
 
 export function UnknownLinkPage() {
-  return <DeadEnd reason="That link does not lead anywhere" />;
+  return <NotFound reason="That link does not lead anywhere" />;
 }

@@ -1,4 +1,4 @@
-import { Page } from '@/components/common/Page';
+import { Page } from '@/components/layout/Page';
 import { ForecastCredit } from '@/components/weather/ForecastCredit';
 import { ForecastDetail } from '@/components/weather/ForecastDetail';
 import { WeatherCard } from '@/components/weather/WeatherCard';

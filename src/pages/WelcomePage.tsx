@@ -1,22 +1,22 @@
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Pile } from '@/components/common/Flow';
-import { Pill } from '@/components/common/Pill';
-import { Sunrise } from '@/components/common/Sunrise';
-import { GroundContext, Words } from '@/components/common/Words';
+import { Column } from '@/components/layout/Column';
 import { StartersButton } from '@/components/library/StartersButton';
+import { SurfaceContext, AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Logo } from '@/components/ui/Logo';
 import { APP_NAME } from '@/data/about';
-import { useArrival } from '@/hooks/useAnnouncements';
-import { useGo } from '@/hooks/useGo';
+import { useHeadingFocus } from '@/hooks/useAnnouncements';
+import { useNavigate } from '@/hooks/useNavigate';
 import { useChangeSettings } from '@/hooks/useSettings';
-import { frame, gap, palette } from '@/theme/tokens';
+import { layoutStyles, gap, palette } from '@/theme/tokens';
 
 export function WelcomePage() {
-  const heading = useArrival('Welcome');
+  const heading = useHeadingFocus('Welcome');
   const { bottom } = useSafeAreaInsets();
   const change = useChangeSettings();
-  const go = useGo();
+  const navigate = useNavigate();
 
   const startWith = (open: () => void) => () => {
     change({ onboardingDone: true });
@@ -26,30 +26,30 @@ export function WelcomePage() {
   return (
     <ScrollView
       style={styles.page}
-      contentContainerStyle={[frame.column, styles.content, { paddingBottom: gap.xl + bottom }]}
+      contentContainerStyle={[layoutStyles.column, styles.content, { paddingBottom: gap.xl + bottom }]}
     >
-      <GroundContext value="light">
-        <Words ref={heading} role="heading" aria-level={1} variant="title" style={styles.centred}>
+      <SurfaceContext value="light">
+        <AppText ref={heading} role="heading" aria-level={1} variant="title" style={styles.centred}>
           {'Welcome to\n'}
-          <Words variant="title" tone="accent">
+          <AppText variant="title" color="accent">
             {APP_NAME}
-          </Words>
-        </Words>
-        <Sunrise size={240} />
-        <Words style={styles.centred}>
+          </AppText>
+        </AppText>
+        <Logo size={240} />
+        <AppText style={styles.centred}>
           Say how you feel and get a short plan that suits you. Everything you add stays on this device.
-        </Words>
-        <Pile role="group" aria-label="Start" style={styles.actions}>
-          <Pill onPress={startWith(go.newActivity)}>Add my first activity</Pill>
-          <Pill kind="outline" onPress={startWith(go.checkIn)}>
+        </AppText>
+        <Column role="group" aria-label="Start" style={styles.actions}>
+          <Button onPress={startWith(navigate.newActivity)}>Add my first activity</Button>
+          <Button variant="outline" onPress={startWith(navigate.checkIn)}>
             Check in
-          </Pill>
+          </Button>
           <StartersButton />
-          <Words variant="small" tone="soft" style={styles.centred}>
+          <AppText variant="small" color="secondary" style={styles.centred}>
             The starters are 12 everyday activities that you can change or delete.
-          </Words>
-        </Pile>
-      </GroundContext>
+          </AppText>
+        </Column>
+      </SurfaceContext>
     </ScrollView>
   );
 }

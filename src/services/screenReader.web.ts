@@ -14,7 +14,7 @@ export function announce(message: string) {
 
 let currentHeading: HTMLElement | undefined;
 
-export function arriveAt(heading: HostInstance, title: string) {
+export function focusHeading(heading: HostInstance, title: string) {
   const element = heading as unknown as HTMLElement;
   document.title = `${title} – ${APP_NAME}`;
   currentHeading = element;

@@ -1,7 +1,7 @@
 import { PaperProvider } from 'react-native-paper';
 
 import { GestureRoot } from '@/components/gestures/GestureRoot';
-import { frame, paperTheme } from '@/theme/tokens';
+import { layoutStyles, paperTheme } from '@/theme/tokens';
 import { DataGate } from './DataGate';
 import { ScreenStack } from './ScreenStack';
 
@@ -10,7 +10,7 @@ const PAPER_SETTINGS = { rippleEffectEnabled: false };
 
 export function AppShell() {
   return (
-    <GestureRoot style={frame.fill}>
+    <GestureRoot style={layoutStyles.fill}>
       <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
         <DataGate>
           <ScreenStack />

@@ -2,10 +2,10 @@ import { Stack } from 'expo-router';
 import { KeyboardAvoidingView, StatusBar, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Confirmations } from '@/components/common/Confirmations';
-import { TapShield } from '@/components/common/TapShield';
+import { TapGuard } from '@/components/tapGuard/TapGuard';
+import { Toaster } from '@/components/toast/Toaster';
 import { useSetting } from '@/hooks/useSettings';
-import { frame, palette } from '@/theme/tokens';
+import { layoutStyles, palette } from '@/theme/tokens';
 import { StorageNotices } from './StorageNotices';
 
 // Screens change without motion: it is calmer, and nothing is on the move under a finger.
@@ -17,15 +17,15 @@ export function ScreenStack() {
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      style={[frame.fill, { backgroundColor: started ? palette.screen : palette.welcome }]}
+      style={[layoutStyles.fill, { backgroundColor: started ? palette.screen : palette.welcome }]}
     >
       <StatusBar barStyle={started ? 'light-content' : 'dark-content'} />
-      <View role="main" style={[frame.fill, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
+      <View role="main" style={[layoutStyles.fill, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
         <StorageNotices />
         <Stack screenOptions={OPTIONS} />
       </View>
-      <Confirmations />
-      <TapShield />
+      <Toaster />
+      <TapGuard />
     </KeyboardAvoidingView>
   );
 }

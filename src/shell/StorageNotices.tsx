@@ -1,11 +1,11 @@
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { Card } from '@/components/common/Card';
-import { Pill } from '@/components/common/Pill';
-import { Words } from '@/components/common/Words';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
 import { useAnnounce } from '@/hooks/useAnnouncements';
 import { useStoredData } from '@/hooks/useStoredData';
-import { frame, gap } from '@/theme/tokens';
+import { layoutStyles, gap } from '@/theme/tokens';
 
 type Props = { message: string; action: string; onPress: () => void };
 
@@ -13,8 +13,8 @@ function Notice({ message, action, onPress }: Props) {
   useAnnounce(message);
   return (
     <Card fill="warning">
-      <Words variant="strong">{message}</Words>
-      <Pill onPress={onPress}>{action}</Pill>
+      <AppText variant="strong">{message}</AppText>
+      <Button onPress={onPress}>{action}</Button>
     </Card>
   );
 }
@@ -23,7 +23,7 @@ export function StorageNotices() {
   const { unsaved, unreadable, save, dismissUnreadable } = useStoredData();
   if (!unsaved && unreadable.length === 0) return null;
   return (
-    <ScrollView style={styles.notices} contentContainerStyle={[frame.column, styles.content]}>
+    <ScrollView style={styles.notices} contentContainerStyle={[layoutStyles.column, styles.content]}>
       {unsaved && (
         <Notice
           message="Your latest changes are not saved yet. The device may be full. Keep the app open and it will keep trying."

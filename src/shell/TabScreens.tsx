@@ -1,15 +1,15 @@
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 
-import { TABS, TabStrip } from '@/components/nav/TabStrip';
-import { usePastFirstFrame } from '@/hooks/useLater';
+import { TABS, TabBar } from '@/components/nav/TabBar';
+import { useAfterFirstFrame } from '@/hooks/useLazyModule';
 import { palette } from '@/theme/tokens';
 
 const OPTIONS = { headerShown: false, sceneStyle: { backgroundColor: palette.screen } };
-const tabBar = (props: BottomTabBarProps) => <TabStrip {...props} />;
+const tabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
 
 export function TabScreens() {
   // "Add to today" ends on the Schedule, so that tab is made ready while Today is being read.
-  const started = usePastFirstFrame();
+  const started = useAfterFirstFrame();
   return (
     <Tabs backBehavior="history" screenOptions={OPTIONS} tabBar={tabBar}>
       {TABS.map(({ name }) => (

@@ -8,10 +8,10 @@ import { toRows } from './persistence/rows';
 import { createRowWriter } from './persistence/rowWriter';
 import { unreadableChanged, unsavedChanged } from './slices/health';
 import { locationSwitchedOff } from './slices/settings';
-import { createPlannerStore, type PlannerStore } from './store';
+import { createAppStore, type AppStore } from './store';
 
 export interface Session {
-  store: PlannerStore;
+  store: AppStore;
   /** Writes whatever is not stored yet. */
   save(): Promise<void>;
   /** Saves, then stops writing. */
@@ -25,7 +25,7 @@ export async function startSession({ data, rows, unreadable }: Loaded): Promise<
   const writer = createRowWriter(rows, (saved) => {
     if (store.getState().health.unsaved === saved) store.dispatch(unsavedChanged(!saved));
   });
-  const store: PlannerStore = createPlannerStore({
+  const store: AppStore = createAppStore({
     getItem: async () => data,
     setItem: (_key, state: PlannerData) => writer.write(toRows(state)),
     // Only `purge()` calls this, and after it the data would come back with the next change. See erase.ts.

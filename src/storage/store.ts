@@ -20,7 +20,7 @@ export const rootReducer = combineSlices(
   healthSlice,
 );
 
-export function createPlannerStore(storage: Storage) {
+export function createAppStore(storage: Storage) {
   const config = {
     key: 'planner',
     storage,
@@ -39,7 +39,7 @@ export function createPlannerStore(storage: Storage) {
   });
 }
 
-export type PlannerState = ReturnType<typeof rootReducer>;
-export type PlannerStore = ReturnType<typeof createPlannerStore>;
-export type PlannerDispatch = PlannerStore['dispatch'];
-export type Thunk<Result = void> = ThunkAction<Result, PlannerState, undefined, UnknownAction>;
+export type RootState = ReturnType<typeof rootReducer>;
+export type AppStore = ReturnType<typeof createAppStore>;
+export type AppDispatch = AppStore['dispatch'];
+export type Thunk<Result = void> = ThunkAction<Result, RootState, undefined, UnknownAction>;

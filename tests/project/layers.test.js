@@ -9,7 +9,7 @@ test.each([
   ['logic', "export { now } from '../services/clock';", true],
   ['pages', "export { now } from '@/services/clock';", true],
   ['components', "export { useSelector } from 'react-redux';", true],
-  ['storage', "export { useGo } from '@/hooks/useGo';", true],
+  ['storage', "export { useNavigate } from '@/hooks/useNavigate';", true],
   ['hooks', "export { default } from 'axios';", true],
   ['hooks', "export { now } from '@/services/clock';", false],
 ])('in src/%s, `%s` is refused: %s', async (layer, code, refused) => {

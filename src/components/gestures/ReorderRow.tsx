@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Emoji } from '@/components/common/Emoji';
-import { GlyphButton } from '@/components/common/GlyphButton';
-import { moveOptions } from '@/components/common/moveOptions';
-import { Strip } from '@/components/common/Strip';
-import { Words } from '@/components/common/Words';
-import { extent, gap } from '@/theme/tokens';
+import { moveMenuItems } from '@/components/dialogs/moveMenuItems';
+import { AppText } from '@/components/ui/AppText';
+import { Emoji } from '@/components/ui/Emoji';
+import { IconButton } from '@/components/ui/IconButton';
+import { ListItemFrame } from '@/components/ui/ListItem';
+import { sizes, gap } from '@/theme/tokens';
 
 interface Entry {
   id: string;
@@ -22,20 +22,20 @@ export interface ReorderGroup {
 type Props = { entry: Entry; group: readonly Entry[]; handle: ReactNode; onReorder: (ids: string[]) => void };
 
 export function ReorderRow({ entry, group, handle, onReorder }: Props) {
-  const moves = moveOptions(group, entry.id, onReorder);
+  const moves = moveMenuItems(group, entry.id, onReorder);
   return (
-    <Strip>
+    <ListItemFrame>
       <View style={styles.name}>
         {handle}
         <Emoji>{entry.emoji}</Emoji>
-        <Words variant="row" style={styles.words}>
+        <AppText variant="row" style={styles.words}>
           {entry.name}
-        </Words>
+        </AppText>
       </View>
       {(['up', 'down'] as const).map((way, index) => {
         const move = moves[index];
         return (
-          <GlyphButton
+          <IconButton
             key={way}
             icon={`arrow-${way}`}
             label={`Move ${entry.name} ${way}`}
@@ -44,11 +44,11 @@ export function ReorderRow({ entry, group, handle, onReorder }: Props) {
           />
         );
       })}
-    </Strip>
+    </ListItemFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  name: { flexGrow: 1, flexBasis: extent.rowWords, maxWidth: '100%', flexDirection: 'row', alignItems: 'center' },
+  name: { flexGrow: 1, flexBasis: sizes.rowText, maxWidth: '100%', flexDirection: 'row', alignItems: 'center' },
   words: { padding: gap.sm },
 });

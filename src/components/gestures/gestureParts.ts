@@ -1,3 +1,3 @@
 // One entry for everything that needs the gesture libraries, so that they load once, and only when needed.
-export { DragGroups } from './DragGroups';
-export { SwipeAway } from './SwipeAway';
+export { DraggableGroups } from './DraggableGroups';
+export { SwipeableRow } from './SwipeableRow';

@@ -1,3 +1,3 @@
-import { loadedLater } from '@/hooks/useLater';
+import { createLazyModuleHook } from '@/hooks/useLazyModule';
 
-export const useGestureParts = loadedLater(() => import('./gestureParts'));
+export const useGestureParts = createLazyModuleHook(() => import('./gestureParts'));

@@ -1,22 +1,22 @@
-import { Card } from '@/components/common/Card';
-import { ChoiceGroup } from '@/components/common/Choice';
-import { DiscardQuestion } from '@/components/common/DiscardQuestion';
-import { Field } from '@/components/common/Field';
-import { FurtherDown } from '@/components/common/FurtherDown';
-import { Page } from '@/components/common/Page';
-import { Pill } from '@/components/common/Pill';
-import { Problem } from '@/components/common/Problem';
-import { Toggle } from '@/components/common/Toggle';
+import { DiscardDialog } from '@/components/dialogs/DiscardDialog';
+import { Deferred } from '@/components/layout/Deferred';
+import { Page } from '@/components/layout/Page';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { ChipGroup } from '@/components/ui/ChipGroup';
+import { ErrorText } from '@/components/ui/ErrorText';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { TextField } from '@/components/ui/TextField';
 import { CATEGORIES } from '@/data/categories';
 import { DEFAULT_EMOJI } from '@/data/defaults';
 import { LEVEL_ORDER, LEVELS } from '@/data/levels';
 import { LIMITS } from '@/data/limits';
 import type { Activity, EnergyLevel } from '@/data/model';
-import { confirmDone } from '@/hooks/useAnnouncements';
+import { showToast } from '@/hooks/useAnnouncements';
 import { useForm } from '@/hooks/useForm';
-import { useGo } from '@/hooks/useGo';
 import { useLibraryActions } from '@/hooks/useLibrary';
-import { activityForm, activityProblems, DURATION_HINT, readActivity, readDuration } from '@/logic/forms';
+import { useNavigate } from '@/hooks/useNavigate';
+import { activityForm, validateActivity, DURATION_HINT, readActivity, readDuration } from '@/logic/forms';
 import { toggled } from '@/logic/order';
 import { isTooLong } from '@/logic/suggestions';
 import { listed } from '@/logic/words';
@@ -29,25 +29,25 @@ const FIELD_NAMES: Record<string, string> = { energyLevels: 'energy levels' };
 const TOO_LONG = `Over ${LEVELS.overwhelmed.maxMinutes} minutes, so it will not be suggested when you are overwhelmed.`;
 
 export function ActivityEditor({ activity, level }: Props) {
-  const go = useGo();
+  const navigate = useNavigate();
   const { add, change } = useLibraryActions();
   const form = useForm({
     initial: activityForm(activity ?? { energyLevels: level && [level] }),
-    problemsOf: activityProblems,
+    validate: validateActivity,
     save: (values) => (activity ? change(activity.id, readActivity(values)) : add(readActivity(values)).refusal),
     onSaved() {
-      if (level) go.back();
-      else go.library();
-      confirmDone('Activity saved');
+      if (level) navigate.back();
+      else navigate.library();
+      showToast('Activity saved');
     },
   });
-  const { values, problems, field, set } = form;
-  const wrong = Object.keys(problems).map((name) => FIELD_NAMES[name] ?? name);
+  const { values, errors, field, set } = form;
+  const wrong = Object.keys(errors).map((name) => FIELD_NAMES[name] ?? name);
   const tooLong = isTooLong(readDuration(values.duration) ?? null, 'overwhelmed');
 
   function onDeleted() {
     form.guard.release();
-    go.library();
+    navigate.library();
   }
 
   return (
@@ -56,41 +56,41 @@ export function ActivityEditor({ activity, level }: Props) {
       title={activity ? 'Edit activity' : 'New activity'}
       footer={
         <>
-          <Problem>{wrong.length > 0 ? `Not saved yet. Check the ${listed(wrong)}.` : form.refusal}</Problem>
-          <Pill onPress={form.submit}>Save</Pill>
+          <ErrorText>{wrong.length > 0 ? `Not saved yet. Check the ${listed(wrong)}.` : form.refusal}</ErrorText>
+          <Button onPress={form.submit}>Save</Button>
         </>
       }
     >
       <Card>
-        <Field label="Name" limit={LIMITS.name} {...field('name')} />
-        <Field
+        <TextField label="Name" limit={LIMITS.name} {...field('name')} />
+        <TextField
           label="Emoji"
           hint={`One from your emoji keyboard. Blank gives ${DEFAULT_EMOJI}.`}
           selectTextOnFocus
           {...field('emoji')}
         />
-        <Field label="Description (optional)" limit={LIMITS.description} multiline {...field('description')} />
+        <TextField label="Description (optional)" limit={LIMITS.description} multiline {...field('description')} />
       </Card>
       <Card>
-        <ChoiceGroup
+        <ChipGroup
           label="Suits these energy levels"
           options={LEVEL_ORDER}
           labelOf={(option) => LEVELS[option].label}
           chosen={values.energyLevels}
-          problem={problems.energyLevels}
+          error={errors.energyLevels}
           onChoose={(option) => set('energyLevels', toggled(values.energyLevels, option))}
         />
-        <Toggle label="Outdoor" on={values.outdoor} onToggle={() => set('outdoor', !values.outdoor)} />
-        <Field
+        <SwitchRow label="Outdoor" value={values.outdoor} onToggle={() => set('outdoor', !values.outdoor)} />
+        <TextField
           label="Duration in minutes"
           hint={tooLong ? TOO_LONG : DURATION_HINT}
           inputMode="numeric"
           {...field('duration')}
         />
       </Card>
-      <FurtherDown>
+      <Deferred>
         <Card>
-          <ChoiceGroup<string>
+          <ChipGroup<string>
             label="Category"
             options={CATEGORIES}
             labelOf={String}
@@ -99,8 +99,8 @@ export function ActivityEditor({ activity, level }: Props) {
           />
         </Card>
         {activity && <DeleteActivity activity={activity} onDeleted={onDeleted} />}
-      </FurtherDown>
-      <DiscardQuestion guard={form.guard} />
+      </Deferred>
+      <DiscardDialog guard={form.guard} />
     </Page>
   );
 }

@@ -1,12 +1,12 @@
 import { memo } from 'react';
 
-import { GlyphButton } from '@/components/common/GlyphButton';
-import { Pill } from '@/components/common/Pill';
-import { Strip } from '@/components/common/Strip';
 import { useGestureParts } from '@/components/gestures/useGestureParts';
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { ListItemFrame } from '@/components/ui/ListItem';
 import type { Activity } from '@/data/model';
-import { useGo } from '@/hooks/useGo';
 import { useArchiving, useLibraryActions } from '@/hooks/useLibrary';
+import { useNavigate } from '@/hooks/useNavigate';
 import { ActivitySummary } from './ActivitySummary';
 
 type Props = { activity: Activity; onOptions: (activity: Activity) => void };
@@ -16,17 +16,17 @@ export const ActivityRow = memo(function ActivityRow({ activity, onOptions }: Pr
   const { module: gestures } = useGestureParts();
   const { change } = useLibraryActions();
   const toggleArchived = useArchiving();
-  const go = useGo();
+  const navigate = useNavigate();
 
   const row = (
-    <Strip>
-      <ActivitySummary activity={activity} onPress={() => go.activity(id)} />
+    <ListItemFrame>
+      <ActivitySummary activity={activity} onPress={() => navigate.activity(id)} />
       {archived ? (
-        <Pill kind="plain" label={`Restore ${name}`} onPress={() => toggleArchived(activity)}>
+        <Button variant="text" label={`Restore ${name}`} onPress={() => toggleArchived(activity)}>
           Restore
-        </Pill>
+        </Button>
       ) : (
-        <GlyphButton
+        <IconButton
           role="checkbox"
           label={`Favorite: ${name}`}
           checked={favorite}
@@ -34,13 +34,13 @@ export const ActivityRow = memo(function ActivityRow({ activity, onOptions }: Pr
           onPress={() => change(id, { favorite: !favorite })}
         />
       )}
-      <GlyphButton icon="ellipsis-vertical" label={`Options for ${name}`} onPress={() => onOptions(activity)} />
-    </Strip>
+      <IconButton icon="ellipsis-vertical" label={`Options for ${name}`} onPress={() => onOptions(activity)} />
+    </ListItemFrame>
   );
   if (archived || !gestures) return row;
   return (
-    <gestures.SwipeAway label="Archive" onSwiped={() => toggleArchived(activity)}>
+    <gestures.SwipeableRow label="Archive" onSwiped={() => toggleArchived(activity)}>
       {row}
-    </gestures.SwipeAway>
+    </gestures.SwipeableRow>
   );
 });

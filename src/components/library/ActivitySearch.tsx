@@ -1,4 +1,4 @@
-import { Field } from '@/components/common/Field';
+import { TextField } from '@/components/ui/TextField';
 import { useAnnounceChanges } from '@/hooks/useAnnouncements';
 import { counted } from '@/logic/words';
 
@@ -6,5 +6,5 @@ type Props = { query: string; found: number; onChange: (query: string) => void }
 
 export function ActivitySearch({ query, found, onChange }: Props) {
   useAnnounceChanges(`${counted(found, 'activity', 'activities')} listed`);
-  return <Field label="Search" value={query} onChangeText={onChange} autoCorrect={false} enterKeyHint="search" />;
+  return <TextField label="Search" value={query} onChangeText={onChange} autoCorrect={false} enterKeyHint="search" />;
 }

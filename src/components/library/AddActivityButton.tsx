@@ -1,18 +1,18 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Glyph } from '@/components/common/Glyph';
-import { Touch } from '@/components/common/Touch';
-import { useGo } from '@/hooks/useGo';
-import { extent, frame, palette } from '@/theme/tokens';
+import { Icon } from '@/components/ui/Icon';
+import { Touchable } from '@/components/ui/Touchable';
+import { useNavigate } from '@/hooks/useNavigate';
+import { sizes, layoutStyles, palette } from '@/theme/tokens';
 
 /** The floating "+". It stays at the edge of the content, however wide the screen. */
 export function AddActivityButton() {
-  const go = useGo();
+  const navigate = useNavigate();
   return (
-    <View pointerEvents="box-none" style={[frame.column, styles.corner]}>
-      <Touch label="Add activity" onPress={() => go.newActivity()} style={styles.button}>
-        <Glyph name="add" size={32} />
-      </Touch>
+    <View pointerEvents="box-none" style={[layoutStyles.column, styles.corner]}>
+      <Touchable label="Add activity" onPress={() => navigate.newActivity()} style={styles.button}>
+        <Icon name="add" size={32} />
+      </Touchable>
     </View>
   );
 }
@@ -27,8 +27,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: SIZE / 2,
-    borderWidth: extent.edge,
-    borderColor: palette.onMain,
-    backgroundColor: palette.main,
+    borderWidth: sizes.border,
+    borderColor: palette.onPrimary,
+    backgroundColor: palette.primary,
   },
 });

@@ -1,24 +1,24 @@
 import { useState } from 'react';
 
-import { Pill } from '@/components/common/Pill';
-import { Question } from '@/components/common/Question';
+import { ConfirmDialog } from '@/components/dialogs/ConfirmDialog';
+import { Button } from '@/components/ui/Button';
 import type { Activity } from '@/data/model';
-import { useDeleteQuestion } from './useDeleteQuestion';
+import { useDeleteConfirmation } from './useDeleteConfirmation';
 
 type Props = { activity: Activity; onDeleted: () => void };
 
 export function DeleteActivity({ activity, onDeleted }: Props) {
   const [asking, setAsking] = useState(false);
-  const question = useDeleteQuestion(activity, () => {
+  const question = useDeleteConfirmation(activity, () => {
     setAsking(false);
     onDeleted();
   });
   return (
     <>
-      <Pill kind="danger" icon="trash-outline" onPress={() => setAsking(true)}>
+      <Button variant="danger" icon="trash-outline" onPress={() => setAsking(true)}>
         Delete activity
-      </Pill>
-      {asking && <Question {...question} onKeep={() => setAsking(false)} />}
+      </Button>
+      {asking && <ConfirmDialog {...question} onCancel={() => setAsking(false)} />}
     </>
   );
 }

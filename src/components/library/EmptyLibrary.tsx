@@ -1,18 +1,18 @@
-import { Invitation } from '@/components/common/Invitation';
-import { Pill } from '@/components/common/Pill';
-import { useGo } from '@/hooks/useGo';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { useNavigate } from '@/hooks/useNavigate';
 import { StartersButton } from './StartersButton';
 
 export function EmptyLibrary() {
-  const go = useGo();
+  const navigate = useNavigate();
   return (
-    <Invitation
+    <EmptyState
       illustrated
       title="No activities yet"
       detail="Add things you like or need to do. Suggestions come from these."
     >
-      <Pill onPress={() => go.newActivity()}>Add activity</Pill>
+      <Button onPress={() => navigate.newActivity()}>Add activity</Button>
       <StartersButton />
-    </Invitation>
+    </EmptyState>
   );
 }

@@ -1,5 +1,5 @@
-import { Choice } from '@/components/common/Choice';
-import { Flow } from '@/components/common/Flow';
+import { Row } from '@/components/layout/Row';
+import { ChoiceChip } from '@/components/ui/ChipGroup';
 import { LEVEL_ORDER, LEVELS } from '@/data/levels';
 import type { LibraryFilter } from '@/logic/library';
 import { toggled } from '@/logic/order';
@@ -11,9 +11,9 @@ export function LibraryFilters({ filter, found, onChange }: Props) {
   return (
     <>
       <ActivitySearch query={filter.query} found={found} onChange={(query) => onChange({ ...filter, query })} />
-      <Flow role="group" aria-label="Show only">
+      <Row role="group" aria-label="Show only">
         {LEVEL_ORDER.map((level) => (
-          <Choice
+          <ChoiceChip
             key={level}
             role="checkbox"
             label={LEVELS[level].label}
@@ -21,13 +21,13 @@ export function LibraryFilters({ filter, found, onChange }: Props) {
             onPress={() => onChange({ ...filter, levels: toggled(filter.levels, level) })}
           />
         ))}
-        <Choice
+        <ChoiceChip
           role="checkbox"
           label="Favorites"
           checked={filter.favoritesOnly}
           onPress={() => onChange({ ...filter, favoritesOnly: !filter.favoritesOnly })}
         />
-      </Flow>
+      </Row>
     </>
   );
 }

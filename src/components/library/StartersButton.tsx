@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
-import { Pill } from '@/components/common/Pill';
-import { Problem } from '@/components/common/Problem';
-import { confirmDone } from '@/hooks/useAnnouncements';
+import { Button } from '@/components/ui/Button';
+import { ErrorText } from '@/components/ui/ErrorText';
+import { showToast } from '@/hooks/useAnnouncements';
 import { useLibraryActions } from '@/hooks/useLibrary';
 import { counted } from '@/logic/words';
 
@@ -13,15 +13,15 @@ export function StartersButton() {
   function onPress() {
     const outcome = addStarters();
     setRefusal(outcome.refusal);
-    if (outcome.added) confirmDone(`${counted(outcome.added, 'starter activity', 'starter activities')} added`);
+    if (outcome.added) showToast(`${counted(outcome.added, 'starter activity', 'starter activities')} added`);
   }
 
   return (
     <>
-      <Pill kind="outline" onPress={onPress}>
+      <Button variant="outline" onPress={onPress}>
         Add starter activities
-      </Pill>
-      <Problem>{refusal}</Problem>
+      </Button>
+      <ErrorText>{refusal}</ErrorText>
     </>
   );
 }

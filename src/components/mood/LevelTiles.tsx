@@ -1,23 +1,23 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 
-import { Emoji } from '@/components/common/Emoji';
-import { Flow } from '@/components/common/Flow';
-import { Glyph } from '@/components/common/Glyph';
-import { Touch } from '@/components/common/Touch';
-import { GroundContext, Words } from '@/components/common/Words';
+import { Row } from '@/components/layout/Row';
+import { SurfaceContext, AppText } from '@/components/ui/AppText';
+import { Emoji } from '@/components/ui/Emoji';
+import { Icon } from '@/components/ui/Icon';
+import { Touchable } from '@/components/ui/Touchable';
 import { LEVEL_ORDER, LEVELS } from '@/data/levels';
 import type { EnergyLevel } from '@/data/model';
-import { corner, gap, levelTints, palette } from '@/theme/tokens';
+import { borderRadius, gap, levelColors, palette } from '@/theme/tokens';
 
 type Props = { chosen: EnergyLevel | undefined; onChoose: (level: EnergyLevel) => void };
 
 export function LevelTiles({ chosen, onChoose }: Props) {
   return (
-    <Flow role="radiogroup" aria-label="How you feel" style={styles.tiles}>
-      <GroundContext value="light">
+    <Row role="radiogroup" aria-label="How you feel" style={styles.tiles}>
+      <SurfaceContext value="light">
         {LEVEL_ORDER.map((level) => (
-          <Touch
+          <Touchable
             key={level}
             role="radio"
             label={LEVELS[level].label}
@@ -25,19 +25,19 @@ export function LevelTiles({ chosen, onChoose }: Props) {
             onPress={() => onChoose(level)}
             style={[styles.ring, level === chosen && styles.chosen]}
           >
-            <LinearGradient colors={levelTints[level]} style={styles.tile}>
+            <LinearGradient colors={levelColors[level]} style={styles.tile}>
               <Emoji size={52}>{LEVELS[level].emoji}</Emoji>
-              <Words variant="row">{LEVELS[level].label}</Words>
+              <AppText variant="row">{LEVELS[level].label}</AppText>
               {level === chosen && (
                 <View style={styles.tick}>
-                  <Glyph name="checkmark-circle" size={30} />
+                  <Icon name="checkmark-circle" size={30} />
                 </View>
               )}
             </LinearGradient>
-          </Touch>
+          </Touchable>
         ))}
-      </GroundContext>
-    </Flow>
+      </SurfaceContext>
+    </Row>
   );
 }
 
@@ -52,7 +52,7 @@ const styles = StyleSheet.create({
     padding: gap.xs,
     borderWidth: RING,
     borderColor: 'transparent',
-    borderRadius: corner.card + gap.xs + RING,
+    borderRadius: borderRadius.card + gap.xs + RING,
   },
   chosen: { borderColor: palette.onScreen },
   tile: {
@@ -61,7 +61,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: gap.xs,
     padding: gap.sm,
-    borderRadius: corner.card,
+    borderRadius: borderRadius.card,
   },
   tick: { position: 'absolute', top: gap.sm, right: gap.sm },
 });

@@ -1,21 +1,21 @@
 import { StyleSheet, View } from 'react-native';
 
-import { GlyphButton } from '@/components/common/GlyphButton';
-import { Pill } from '@/components/common/Pill';
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
 import type { Day } from '@/data/model';
 import { shiftDay } from '@/logic/days';
-import { corner, extent, gap, palette } from '@/theme/tokens';
+import { borderRadius, sizes, gap, palette } from '@/theme/tokens';
 
 type Props = { day: Day; today: Day; onChange: (day: Day) => void };
 
 export function DaySwitcher({ day, today, onChange }: Props) {
   return (
     <View style={styles.switcher}>
-      <GlyphButton repeats icon="chevron-back" label="Previous day" onPress={() => onChange(shiftDay(day, -1))} />
-      <Pill repeats kind="plain" onPress={() => onChange(today)} style={styles.today}>
+      <IconButton repeats icon="chevron-back" label="Previous day" onPress={() => onChange(shiftDay(day, -1))} />
+      <Button repeats variant="text" onPress={() => onChange(today)} style={styles.today}>
         {day === today ? 'Today' : 'Go to today'}
-      </Pill>
-      <GlyphButton repeats icon="chevron-forward" label="Next day" onPress={() => onChange(shiftDay(day, 1))} />
+      </Button>
+      <IconButton repeats icon="chevron-forward" label="Next day" onPress={() => onChange(shiftDay(day, 1))} />
     </View>
   );
 }
@@ -25,8 +25,8 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    borderRadius: corner.pill,
-    borderWidth: extent.edge,
+    borderRadius: borderRadius.pill,
+    borderWidth: sizes.border,
     borderColor: palette.link,
   },
   today: { flexGrow: 1, paddingHorizontal: gap.xs },

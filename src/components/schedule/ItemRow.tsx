@@ -1,22 +1,22 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Emoji } from '@/components/common/Emoji';
-import { Flow } from '@/components/common/Flow';
-import { GlyphButton } from '@/components/common/GlyphButton';
-import { Pill } from '@/components/common/Pill';
-import { Strip, StripBody, StripWords } from '@/components/common/Strip';
-import { Tag } from '@/components/common/Tag';
-import { TickBox } from '@/components/common/TickBox';
-import { Words } from '@/components/common/Words';
+import { Row } from '@/components/layout/Row';
+import { AppText } from '@/components/ui/AppText';
+import { Badge } from '@/components/ui/Badge';
+import { Button } from '@/components/ui/Button';
+import { CheckboxIcon } from '@/components/ui/CheckboxIcon';
+import { Emoji } from '@/components/ui/Emoji';
+import { IconButton } from '@/components/ui/IconButton';
+import { ListItemFrame, ListItemButton, ListItemText } from '@/components/ui/ListItem';
 import type { ScheduleItem } from '@/data/model';
 import { useScheduleActions } from '@/hooks/useSchedule';
 import { timeSpan } from '@/logic/schedule';
 import { joined, shortMinutes, spokenMinutes } from '@/logic/words';
 import { gap } from '@/theme/tokens';
-import { Stars } from './Stars';
+import { StarRating } from './StarRating';
 
-export type ItemPopup = { kind: 'options' | 'untick'; item: ScheduleItem };
+export type ItemDialog = { kind: 'options' | 'untick'; item: ScheduleItem };
 
 type Props = {
   item: ScheduleItem;
@@ -24,10 +24,10 @@ type Props = {
   inFuture: boolean;
   starsOpen: boolean;
   onStars: (id: string | null) => void;
-  onPopup: (popup: ItemPopup) => void;
+  onOpenDialog: (dialog: ItemDialog) => void;
 };
 
-export const ItemRow = memo(function ItemRow({ item, overlaps, inFuture, starsOpen, onStars, onPopup }: Props) {
+export const ItemRow = memo(function ItemRow({ item, overlaps, inFuture, starsOpen, onStars, onOpenDialog }: Props) {
   const { setStatus, rate } = useScheduleActions();
   const { id, nameSnapshot: name, startTime, durationMin, rating } = item;
   const done = item.status === 'done';
@@ -35,14 +35,14 @@ export const ItemRow = memo(function ItemRow({ item, overlaps, inFuture, starsOp
   const detail = joined([startTime ? timeSpan(item) : shortMinutes(durationMin), skipped], ' · ');
 
   function onTick() {
-    if (rating !== null) return onPopup({ kind: 'untick', item });
+    if (rating !== null) return onOpenDialog({ kind: 'untick', item });
     setStatus(item, done ? 'planned' : 'done');
     if (!done) onStars(id);
   }
 
   return (
-    <Strip ticked={done}>
-      <StripBody
+    <ListItemFrame ticked={done}>
+      <ListItemButton
         role="checkbox"
         checked={done}
         locked={inFuture && !done}
@@ -56,44 +56,44 @@ export const ItemRow = memo(function ItemRow({ item, overlaps, inFuture, starsOp
         onPress={onTick}
         style={styles.body}
       >
-        {(done || !inFuture) && <TickBox ticked={done} />}
+        {(done || !inFuture) && <CheckboxIcon ticked={done} />}
         <Emoji>{item.emojiSnapshot}</Emoji>
-        <StripWords>
-          <Words variant="row" style={skipped && styles.skipped}>
+        <ListItemText>
+          <AppText variant="row" style={skipped && styles.skipped}>
             {name}
-          </Words>
-          <Flow style={styles.details}>
+          </AppText>
+          <Row style={styles.details}>
             {detail !== '' && (
-              <Words variant="tag" tone="soft">
+              <AppText variant="tag" color="secondary">
                 {detail}
-              </Words>
+              </AppText>
             )}
             {overlaps && (
-              <Tag warning icon="warning">
+              <Badge warning icon="warning">
                 Overlaps
-              </Tag>
+              </Badge>
             )}
-          </Flow>
-        </StripWords>
-      </StripBody>
+          </Row>
+        </ListItemText>
+      </ListItemButton>
       {done && (
-        <Pill
+        <Button
           repeats
-          kind="plain"
+          variant="text"
           label={rating === null ? `Rate ${name}` : `${name} is rated ${rating} of 5`}
           expanded={starsOpen}
           onPress={() => onStars(starsOpen ? null : id)}
         >
           {rating === null ? 'Rate' : `★ ${rating}`}
-        </Pill>
+        </Button>
       )}
-      <GlyphButton
+      <IconButton
         icon="ellipsis-vertical"
         label={`Options for ${name}`}
-        onPress={() => onPopup({ kind: 'options', item })}
+        onPress={() => onOpenDialog({ kind: 'options', item })}
       />
-      {done && starsOpen && <Stars name={name} rating={rating} onRate={(stars) => rate(item, stars)} />}
-    </Strip>
+      {done && starsOpen && <StarRating name={name} rating={rating} onRate={(stars) => rate(item, stars)} />}
+    </ListItemFrame>
   );
 });
 

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
-import { Pill } from '@/components/common/Pill';
-import { Popup } from '@/components/common/Popup';
-import { Words } from '@/components/common/Words';
+import { Dialog } from '@/components/dialogs/Dialog';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
 import type { Day } from '@/data/model';
 import { useAnnounce } from '@/hooks/useAnnouncements';
 import { useShare } from '@/hooks/useShare';
@@ -25,20 +25,20 @@ export function ShareButton({ day, disabled }: Props) {
 
   return (
     <>
-      <Pill kind="header" icon="share-outline" disabled={disabled} onPress={share}>
+      <Button variant="header" icon="share-outline" disabled={disabled} onPress={share}>
         Share
-      </Pill>
+      </Button>
       {textToCopy !== null && (
-        <Popup title="Share this plan" onClose={onClose}>
-          <Words selectable>{textToCopy}</Words>
-          <Pill icon="copy-outline" onPress={() => onCopy(textToCopy)}>
+        <Dialog title="Share this plan" onClose={onClose}>
+          <AppText selectable>{textToCopy}</AppText>
+          <Button icon="copy-outline" onPress={() => onCopy(textToCopy)}>
             Copy
-          </Pill>
-          {result && <Words variant="strong">{result}</Words>}
-          <Pill kind="outline" onPress={onClose}>
+          </Button>
+          {result && <AppText variant="strong">{result}</AppText>}
+          <Button variant="outline" onPress={onClose}>
             Close
-          </Pill>
-        </Popup>
+          </Button>
+        </Dialog>
       )}
     </>
   );

@@ -1,23 +1,23 @@
 import { Fragment, useState } from 'react';
 
-import { Pile } from '@/components/common/Flow';
-import { Heading } from '@/components/common/Heading';
-import { Words } from '@/components/common/Words';
+import { Column } from '@/components/layout/Column';
+import { AppText } from '@/components/ui/AppText';
+import { Heading } from '@/components/ui/Heading';
 import type { ScheduleItem } from '@/data/model';
 import { ANYTIME, overlappingIds } from '@/logic/schedule';
-import { ItemPopups } from './ItemPopups';
-import { ItemRow, type ItemPopup } from './ItemRow';
+import { ItemDialogs } from './ItemDialogs';
+import { ItemRow, type ItemDialog } from './ItemRow';
 
 type Props = { items: readonly ScheduleItem[]; inFuture: boolean };
 
 export function Timeline({ items, inFuture }: Props) {
   // One row of stars at a time keeps the whole day in view.
   const [starsFor, setStarsFor] = useState<string | null>(null);
-  const [popup, setPopup] = useState<ItemPopup | null>(null);
+  const [dialog, setDialog] = useState<ItemDialog | null>(null);
   const overlapping = overlappingIds(items);
   const firstUntimed = items.find(({ startTime }) => startTime === null);
   return (
-    <Pile>
+    <Column>
       {items.map((item) => (
         <Fragment key={item.id}>
           {item === firstUntimed && <Heading>{ANYTIME}</Heading>}
@@ -27,12 +27,12 @@ export function Timeline({ items, inFuture }: Props) {
             inFuture={inFuture}
             starsOpen={starsFor === item.id}
             onStars={setStarsFor}
-            onPopup={setPopup}
+            onOpenDialog={setDialog}
           />
         </Fragment>
       ))}
-      {inFuture && <Words tone="soft">You can tick these off on the day.</Words>}
-      {popup && <ItemPopups popup={popup} dayItems={items} onClose={() => setPopup(null)} />}
-    </Pile>
+      {inFuture && <AppText color="secondary">You can tick these off on the day.</AppText>}
+      {dialog && <ItemDialogs dialog={dialog} dayItems={items} onClose={() => setDialog(null)} />}
+    </Column>
   );
 }

@@ -1,18 +1,18 @@
 import { StyleSheet } from 'react-native';
 
-import { Card } from '@/components/common/Card';
-import { DiscardQuestion } from '@/components/common/DiscardQuestion';
-import { Field } from '@/components/common/Field';
-import { Flow } from '@/components/common/Flow';
-import { Page } from '@/components/common/Page';
-import { Pill } from '@/components/common/Pill';
-import { Problem } from '@/components/common/Problem';
+import { DiscardDialog } from '@/components/dialogs/DiscardDialog';
+import { Page } from '@/components/layout/Page';
+import { Row } from '@/components/layout/Row';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { ErrorText } from '@/components/ui/ErrorText';
+import { TextField } from '@/components/ui/TextField';
 import type { Day, Timing } from '@/data/model';
-import { confirmDone, useAnnounceChanges } from '@/hooks/useAnnouncements';
+import { showToast, useAnnounceChanges } from '@/hooks/useAnnouncements';
 import { useForm } from '@/hooks/useForm';
-import { useGo } from '@/hooks/useGo';
+import { useNavigate } from '@/hooks/useNavigate';
 import { longDay } from '@/logic/days';
-import { DURATION_HINT, readTiming, timingForm, timingProblems } from '@/logic/forms';
+import { DURATION_HINT, readTiming, timingForm, validateTiming } from '@/logic/forms';
 import { nudgeTime, readTime, twelveHourTime } from '@/logic/times';
 import { spokenMinutes } from '@/logic/words';
 
@@ -30,14 +30,14 @@ const NUDGES = [-60, 60, -15, 15];
 
 /** A time is typed or stepped. A clock face would need a steady drag. */
 export function TimingEditor({ name, day, timing, saveLabel, confirmation, onSave }: Props) {
-  const go = useGo();
+  const navigate = useNavigate();
   const form = useForm({
     initial: timingForm(timing),
-    problemsOf: timingProblems,
+    validate: validateTiming,
     save: (values) => onSave(readTiming(values)),
     onSaved() {
-      go.schedule(day);
-      confirmDone(confirmation);
+      navigate.schedule(day);
+      showToast(confirmation);
     },
   });
   const start = readTime(form.values.start);
@@ -51,40 +51,40 @@ export function TimingEditor({ name, day, timing, saveLabel, confirmation, onSav
       subtitle={longDay(day)}
       footer={
         <>
-          <Problem>{form.refusal}</Problem>
-          <Pill onPress={form.submit}>{saveLabel}</Pill>
+          <ErrorText>{form.refusal}</ErrorText>
+          <Button onPress={form.submit}>{saveLabel}</Button>
         </>
       }
     >
       <Card>
-        <Field
+        <TextField
           label="Start time"
           hint={understood}
           autoCapitalize="none"
           autoCorrect={false}
           {...form.field('start')}
         />
-        <Flow>
+        <Row>
           {NUDGES.map((by) => (
-            <Pill
+            <Button
               key={by}
               repeats
-              kind="outline"
+              variant="outline"
               onPress={() => form.set('start', nudgeTime(start, by))}
               style={styles.nudge}
             >
               {`${by < 0 ? '−' : '+'} ${spokenMinutes(Math.abs(by))}`}
-            </Pill>
+            </Button>
           ))}
-        </Flow>
-        <Pill repeats kind="outline" onPress={() => form.set('start', '')}>
+        </Row>
+        <Button repeats variant="outline" onPress={() => form.set('start', '')}>
           Anytime
-        </Pill>
+        </Button>
       </Card>
       <Card>
-        <Field label="Duration in minutes" hint={DURATION_HINT} inputMode="numeric" {...form.field('duration')} />
+        <TextField label="Duration in minutes" hint={DURATION_HINT} inputMode="numeric" {...form.field('duration')} />
       </Card>
-      <DiscardQuestion guard={form.guard} />
+      <DiscardDialog guard={form.guard} />
     </Page>
   );
 }

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ComponentType } from 'react';
 
-import { DeadEnd, NOT_A_DATE } from '@/components/common/DeadEnd';
+import { NotFound, NOT_A_DATE } from '@/components/layout/NotFound';
 import type { Day } from '@/data/model';
 import { isDay } from '@/logic/days';
 
@@ -9,6 +9,6 @@ import { isDay } from '@/logic/days';
 export function forLinkedDay(DayPage: ComponentType<{ day: Day }>) {
   return function LinkedDay() {
     const { date } = useLocalSearchParams();
-    return isDay(date) ? <DayPage day={date} /> : <DeadEnd reason={NOT_A_DATE} />;
+    return isDay(date) ? <DayPage day={date} /> : <NotFound reason={NOT_A_DATE} />;
   };
 }

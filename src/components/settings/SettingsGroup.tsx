@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
 
-import { Card } from '@/components/common/Card';
-import { Pile } from '@/components/common/Flow';
-import { Heading } from '@/components/common/Heading';
+import { Column } from '@/components/layout/Column';
+import { Card } from '@/components/ui/Card';
+import { Heading } from '@/components/ui/Heading';
 
 type Props = { title: string; children: ReactNode };
 
 export function SettingsGroup({ title, children }: Props) {
   return (
-    <Pile>
+    <Column>
       <Heading>{title}</Heading>
       <Card>{children}</Card>
-    </Pile>
+    </Column>
   );
 }

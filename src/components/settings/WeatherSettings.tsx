@@ -1,7 +1,7 @@
-import { ChoiceGroup } from '@/components/common/Choice';
-import { Pill } from '@/components/common/Pill';
-import { Toggle } from '@/components/common/Toggle';
-import { Words } from '@/components/common/Words';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { ChipGroup } from '@/components/ui/ChipGroup';
+import { SwitchRow } from '@/components/ui/SwitchRow';
 import { ForecastCredit } from '@/components/weather/ForecastCredit';
 import { useChangeSettings, useLocationSwitch, useSetting } from '@/hooks/useSettings';
 import { SettingsGroup } from './SettingsGroup';
@@ -12,17 +12,17 @@ export function WeatherSettings() {
   const change = useChangeSettings();
   return (
     <SettingsGroup title="Weather">
-      <Toggle label="Use my location" on={location.enabled} onToggle={location.toggle} />
+      <SwitchRow label="Use my location" value={location.enabled} onToggle={location.toggle} />
       {location.needsPermission && location.blocked && (
         <>
-          <Words>Your phone is blocking location for this app. Allow it there first.</Words>
-          <Pill kind="outline" onPress={location.openPhoneSettings}>
+          <AppText>Your phone is blocking location for this app. Allow it there first.</AppText>
+          <Button variant="outline" onPress={location.openPhoneSettings}>
             Open phone settings
-          </Pill>
+          </Button>
         </>
       )}
-      {location.needsPermission && <Words>Tap the weather card on Today to allow location.</Words>}
-      <ChoiceGroup
+      {location.needsPermission && <AppText>Tap the weather card on Today to allow location.</AppText>}
+      <ChipGroup
         label="Temperature"
         options={['C', 'F'] as const}
         labelOf={(option) => (option === 'C' ? '°C Celsius' : '°F Fahrenheit')}

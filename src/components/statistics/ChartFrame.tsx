@@ -1,16 +1,16 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Card } from '@/components/common/Card';
-import { Flow } from '@/components/common/Flow';
-import { Folded } from '@/components/common/Folded';
-import { Heading } from '@/components/common/Heading';
-import { Words } from '@/components/common/Words';
-import { loadedLater } from '@/hooks/useLater';
-import { corner, gap, palette } from '@/theme/tokens';
+import { Row } from '@/components/layout/Row';
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { Collapsible } from '@/components/ui/Collapsible';
+import { Heading } from '@/components/ui/Heading';
+import { createLazyModuleHook } from '@/hooks/useLazyModule';
+import { borderRadius, gap, palette } from '@/theme/tokens';
 import type * as Plots from './plots';
 
-const usePlots = loadedLater(() => import('./plots'));
+const usePlots = createLazyModuleHook(() => import('./plots'));
 
 type Props = {
   title: string;
@@ -31,16 +31,16 @@ const HEIGHT = 140;
 const OVERHANG = 10;
 
 function Lines({ lines }: Pick<Props, 'lines'>) {
-  return lines().map((line) => <Words key={line}>{line}</Words>);
+  return lines().map((line) => <AppText key={line}>{line}</AppText>);
 }
 
 export function ChartFrame({ title, scale, top, ticks, span, lines, draw, children }: Props) {
   const { module: plots, failed } = usePlots();
   const [width, setWidth] = useState(0);
   const label = (text: string, index: number, style?: object) => (
-    <Words key={index} variant="small" tone="soft" style={style}>
+    <AppText key={index} variant="small" color="secondary" style={style}>
       {text}
-    </Words>
+    </AppText>
   );
   return (
     <Card>
@@ -59,14 +59,14 @@ export function ChartFrame({ title, scale, top, ticks, span, lines, draw, childr
               {plots && width > 0 && draw(plots, { width, height: HEIGHT, top, bands: scale.length - 1 })}
             </View>
             {ticks && <View style={styles.ticks}>{ticks.map((text, index) => label(text, index, styles.tick))}</View>}
-            {span && <Flow spread>{span.map((text, index) => label(text, index))}</Flow>}
+            {span && <Row spread>{span.map((text, index) => label(text, index))}</Row>}
           </View>
         </View>
       </View>
-      {failed && <Words>The chart could not load. Its figures are below.</Words>}
-      <Folded title="Show as text" label={`Show as text: ${title}`}>
+      {failed && <AppText>The chart could not load. Its figures are below.</AppText>}
+      <Collapsible title="Show as text" label={`Show as text: ${title}`}>
         <Lines lines={lines} />
-      </Folded>
+      </Collapsible>
     </Card>
   );
 }
@@ -78,7 +78,7 @@ const styles = StyleSheet.create({
   plot: {
     height: HEIGHT + 2 * OVERHANG,
     overflow: 'hidden',
-    borderRadius: corner.row / 3,
+    borderRadius: borderRadius.row / 3,
     // The four level colours are too pale to be seen on white.
     backgroundColor: palette.screen,
   },

@@ -1,6 +1,6 @@
-import { Card } from '@/components/common/Card';
-import { Heading } from '@/components/common/Heading';
-import { Words } from '@/components/common/Words';
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { Heading } from '@/components/ui/Heading';
 import type { Completion } from '@/logic/statistics';
 import { completionLine, weekdayLines, WEEKDAYS } from '@/logic/statisticsWords';
 import { ChartFrame } from './ChartFrame';
@@ -14,7 +14,9 @@ export function CompletionChart({ completion, byWeekday }: Props) {
     return (
       <Card>
         <Heading>{TITLE}</Heading>
-        <Words tone="soft">Nothing was planned on the past days in this range. Today counts from tomorrow.</Words>
+        <AppText color="secondary">
+          Nothing was planned on the past days in this range. Today counts from tomorrow.
+        </AppText>
       </Card>
     );
   }
@@ -27,12 +29,12 @@ export function CompletionChart({ completion, byWeekday }: Props) {
       lines={() => weekdayLines(byWeekday)}
       draw={({ CompletionBars }, size) => <CompletionBars byWeekday={byWeekday} size={size} />}
     >
-      <Words variant="section" tone="accent">
+      <AppText variant="section" color="accent">
         {completionLine(completion)}
-      </Words>
-      <Words variant="small" tone="soft">
+      </AppText>
+      <AppText variant="small" color="secondary">
         Items done on past days, and by weekday from Monday.
-      </Words>
+      </AppText>
     </ChartFrame>
   );
 }

@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 
-import { Flow } from '@/components/common/Flow';
-import { FurtherDown } from '@/components/common/FurtherDown';
-import { Words } from '@/components/common/Words';
-import { Face } from '@/components/mood/Face';
+import { Deferred } from '@/components/layout/Deferred';
+import { Row } from '@/components/layout/Row';
+import { MoodFace } from '@/components/mood/MoodFace';
+import { AppText } from '@/components/ui/AppText';
 import { LEVELS } from '@/data/levels';
 import { dayAndMonth, weekdayOf } from '@/logic/days';
 import type { MoodDay } from '@/logic/statistics';
@@ -33,16 +33,16 @@ export function MoodCharts({ days }: Props) {
         lines={() => levelLines(days)}
         draw={({ LevelBars }, size) => <LevelBars days={days} size={size} />}
       >
-        <Flow style={styles.legend}>
+        <Row style={styles.legend}>
           {levelTotals(days).map(({ level, count }) => (
-            <Flow key={level} style={styles.key}>
-              <Face level={level} size={30} />
-              <Words variant="tag">{`${LEVELS[level].label}: ${count}`}</Words>
-            </Flow>
+            <Row key={level} style={styles.key}>
+              <MoodFace level={level} size={30} />
+              <AppText variant="tag">{`${LEVELS[level].label}: ${count}`}</AppText>
+            </Row>
           ))}
-        </Flow>
+        </Row>
       </ChartFrame>
-      <FurtherDown>
+      <Deferred>
         <ChartFrame
           {...axis}
           title="Energy over time"
@@ -51,11 +51,11 @@ export function MoodCharts({ days }: Props) {
           lines={() => energyLines(days)}
           draw={({ EnergyLine }, size) => <EnergyLine days={days} size={size} />}
         >
-          <Words variant="small" tone="soft">
+          <AppText variant="small" color="secondary">
             {ENERGY_SCALE}
-          </Words>
+          </AppText>
         </ChartFrame>
-      </FurtherDown>
+      </Deferred>
     </>
   );
 }

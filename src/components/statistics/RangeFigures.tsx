@@ -1,5 +1,5 @@
-import { FurtherDown } from '@/components/common/FurtherDown';
-import { Invitation } from '@/components/common/Invitation';
+import { Deferred } from '@/components/layout/Deferred';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { useStatistics } from '@/hooks/useStatistics';
 import { MIN_CHECK_INS, MIN_RATINGS, type Range } from '@/logic/statistics';
 import { CompletionChart } from './CompletionChart';
@@ -13,14 +13,14 @@ export function RangeFigures({ range }: Props) {
   return (
     <>
       {checkInCount < MIN_CHECK_INS ? (
-        <Invitation
+        <EmptyState
           title="Not enough check-ins yet"
           detail={`Your mood charts appear after ${MIN_CHECK_INS} check-ins. These ${range} days have ${checkInCount}.`}
         />
       ) : (
         <MoodCharts days={moodDays} />
       )}
-      <FurtherDown>
+      <Deferred>
         <TopActivities
           title="Most done"
           whenEmpty="Activities appear here once you mark them done."
@@ -32,7 +32,7 @@ export function RangeFigures({ range }: Props) {
           figures={mostEnjoyed}
         />
         <CompletionChart completion={completion} byWeekday={completionByWeekday} />
-      </FurtherDown>
+      </Deferred>
     </>
   );
 }

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Card } from '@/components/common/Card';
-import { Emoji } from '@/components/common/Emoji';
-import { Heading } from '@/components/common/Heading';
-import { StripWords } from '@/components/common/Strip';
-import { Words } from '@/components/common/Words';
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { Emoji } from '@/components/ui/Emoji';
+import { Heading } from '@/components/ui/Heading';
+import { ListItemText } from '@/components/ui/ListItem';
 import type { ActivityFigures } from '@/logic/statistics';
 import { figuresLine } from '@/logic/statisticsWords';
 import { gap } from '@/theme/tokens';
@@ -16,16 +16,16 @@ export function TopActivities({ title, whenEmpty, figures }: Props) {
     <Card>
       <Heading>{title}</Heading>
       <View testID={title} style={styles.list}>
-        {figures.length === 0 && <Words tone="soft">{whenEmpty}</Words>}
+        {figures.length === 0 && <AppText color="secondary">{whenEmpty}</AppText>}
         {figures.map((entry) => (
           <View key={entry.id} accessible style={styles.row}>
             <Emoji>{entry.emoji}</Emoji>
-            <StripWords>
-              <Words variant="row">{entry.name}</Words>
-              <Words variant="small" tone="soft">
+            <ListItemText>
+              <AppText variant="row">{entry.name}</AppText>
+              <AppText variant="small" color="secondary">
                 {figuresLine(entry)}
-              </Words>
-            </StripWords>
+              </AppText>
+            </ListItemText>
           </View>
         ))}
       </View>

@@ -2,7 +2,7 @@ import { BarChart, LineChart } from 'react-native-gifted-charts';
 
 import { LEVEL_ORDER, LEVELS } from '@/data/levels';
 import { percentOf, type Completion, type MoodDay } from '@/logic/statistics';
-import { levelTints, palette } from '@/theme/tokens';
+import { levelColors, palette } from '@/theme/tokens';
 
 export interface PlotSize {
   width: number;
@@ -40,7 +40,7 @@ function bars(width: number, count: number) {
 export function LevelBars({ days, size }: { days: readonly MoodDay[]; size: PlotSize }) {
   const stackData = days.map(({ counts }) => {
     const levels = [...LEVEL_ORDER].reverse().filter((level) => counts[level] > 0);
-    const stacks = levels.map((level) => ({ value: counts[level], color: levelTints[level][1] }));
+    const stacks = levels.map((level) => ({ value: counts[level], color: levelColors[level][1] }));
     return { stacks: stacks.length > 0 ? stacks : [{ value: 0, color: 'transparent' }] };
   });
   return <BarChart {...bare(size)} {...bars(size.width, days.length)} stackData={stackData} />;

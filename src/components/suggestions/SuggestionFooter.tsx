@@ -1,13 +1,13 @@
 import { StyleSheet } from 'react-native';
 
-import { Flow } from '@/components/common/Flow';
-import { Pill } from '@/components/common/Pill';
-import { Problem } from '@/components/common/Problem';
-import { Words } from '@/components/common/Words';
+import { Row } from '@/components/layout/Row';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { ErrorText } from '@/components/ui/ErrorText';
 import { useAnnounce, useAnnounceChanges } from '@/hooks/useAnnouncements';
 import type { Suggestion } from '@/logic/suggestions';
 import { tickedLine } from '@/logic/suggestionWords';
-import { extent } from '@/theme/tokens';
+import { sizes } from '@/theme/tokens';
 
 type Props = {
   ticked: readonly Suggestion[];
@@ -28,31 +28,31 @@ export function SuggestionFooter({ ticked, outdated, refusal, onUpdate, onAdd, o
   return (
     <>
       {outdated && (
-        <Flow>
-          <Words style={styles.offer}>{OFFER}</Words>
-          <Pill kind="header" onPress={onUpdate}>
+        <Row>
+          <AppText style={styles.offer}>{OFFER}</AppText>
+          <Button variant="header" onPress={onUpdate}>
             Update list
-          </Pill>
-        </Flow>
+          </Button>
+        </Row>
       )}
-      <Problem>{refusal}</Problem>
-      <Words variant="strong" style={styles.count}>
+      <ErrorText>{refusal}</ErrorText>
+      <AppText variant="strong" style={styles.count}>
         {count}
-      </Words>
-      <Flow style={styles.buttons}>
-        <Pill kind="outline" onPress={onSkip} style={styles.skip}>
+      </AppText>
+      <Row style={styles.buttons}>
+        <Button variant="outline" onPress={onSkip} style={styles.skip}>
           Skip
-        </Pill>
-        <Pill disabled={ticked.length === 0} onPress={onAdd} style={styles.add}>
+        </Button>
+        <Button disabled={ticked.length === 0} onPress={onAdd} style={styles.add}>
           Add to today
-        </Pill>
-      </Flow>
+        </Button>
+      </Row>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  offer: { flexGrow: 1, flexBasis: extent.rowWords },
+  offer: { flexGrow: 1, flexBasis: sizes.rowText },
   count: { textAlign: 'center' },
   buttons: { alignItems: 'stretch' },
   skip: { flexGrow: 1 },

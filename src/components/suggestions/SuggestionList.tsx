@@ -1,28 +1,28 @@
 import { useState } from 'react';
 
-import { Pile } from '@/components/common/Flow';
-import { Page } from '@/components/common/Page';
-import { Pill } from '@/components/common/Pill';
-import { Words } from '@/components/common/Words';
-import { Face } from '@/components/mood/Face';
+import { Column } from '@/components/layout/Column';
+import { Page } from '@/components/layout/Page';
+import { MoodFace } from '@/components/mood/MoodFace';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
 import { WeatherCard } from '@/components/weather/WeatherCard';
 import { LEVELS } from '@/data/levels';
 import type { CheckIn } from '@/data/model';
-import { confirmDone } from '@/hooks/useAnnouncements';
-import { useGo } from '@/hooks/useGo';
+import { showToast } from '@/hooks/useAnnouncements';
+import { useNavigate } from '@/hooks/useNavigate';
 import { useSuggestions } from '@/hooks/useSuggestions';
 import { addedLine, leftOutLine } from '@/logic/suggestionWords';
 import { feeling } from '@/logic/words';
 import { NoSuggestions } from './NoSuggestions';
+import { ScoreDetails } from './ScoreDetails';
 import { SuggestionFooter } from './SuggestionFooter';
 import { SuggestionRow } from './SuggestionRow';
-import { Workings } from './Workings';
 
 type Props = { checkIn: CheckIn };
 
 export function SuggestionList({ checkIn }: Props) {
   const { level } = checkIn;
-  const go = useGo();
+  const navigate = useNavigate();
   const suggestions = useSuggestions(checkIn);
   const { list, ticked, hasForecast, scoredCauses } = suggestions;
   const [refusal, setRefusal] = useState<string>();
@@ -31,24 +31,24 @@ export function SuggestionList({ checkIn }: Props) {
   function onAdd() {
     const outcome = suggestions.addToToday();
     if (outcome.refusal !== undefined) return setRefusal(outcome.refusal);
-    go.schedule();
-    confirmDone(addedLine(outcome.added));
+    navigate.schedule();
+    showToast(addedLine(outcome.added));
   }
 
   const header = {
     title: 'Suggestions',
     subtitle: `Feeling ${feeling(level)}`,
-    picture: <Face level={level} size={52} />,
-    back: { label: 'Change how I feel', onPress: () => go.checkInInstead(level) },
+    picture: <MoodFace level={level} size={52} />,
+    back: { label: 'Change how I feel', onPress: () => navigate.checkInInstead(level) },
   };
 
   if (list.length === 0) {
     return (
       <Page {...header}>
         <NoSuggestions activities={suggestions.activities} level={level} />
-        <Pill kind="outline" onPress={go.today}>
+        <Button variant="outline" onPress={navigate.today}>
           Skip
-        </Pill>
+        </Button>
       </Page>
     );
   }
@@ -63,12 +63,12 @@ export function SuggestionList({ checkIn }: Props) {
           refusal={refusal}
           onUpdate={suggestions.update}
           onAdd={onAdd}
-          onSkip={go.today}
+          onSkip={navigate.today}
         />
       }
     >
-      <Words>{LEVELS[level].kindWord}</Words>
-      <Pile>
+      <AppText>{LEVELS[level].kindWord}</AppText>
+      <Column>
         {list.map((suggestion) => (
           <SuggestionRow
             key={suggestion.activity.id}
@@ -79,11 +79,11 @@ export function SuggestionList({ checkIn }: Props) {
             onToggle={suggestions.toggle}
           />
         ))}
-      </Pile>
+      </Column>
       {/* What a late forecast can change stands below the rows, where it pushes none of them. */}
-      {leftOut && <Words tone="soft">{leftOut}</Words>}
+      {leftOut && <AppText color="secondary">{leftOut}</AppText>}
       {hasForecast && <WeatherCard compact={level === 'overwhelmed'} />}
-      <Workings list={list} level={level} causes={scoredCauses} />
+      <ScoreDetails list={list} level={level} causes={scoredCauses} />
     </Page>
   );
 }

@@ -1,10 +1,10 @@
 import { StyleSheet } from 'react-native';
 
-import { Emoji } from '@/components/common/Emoji';
-import { Flow } from '@/components/common/Flow';
-import { Strip, StripBody, StripWords } from '@/components/common/Strip';
-import { TickBox } from '@/components/common/TickBox';
-import { Words } from '@/components/common/Words';
+import { Row } from '@/components/layout/Row';
+import { AppText } from '@/components/ui/AppText';
+import { CheckboxIcon } from '@/components/ui/CheckboxIcon';
+import { Emoji } from '@/components/ui/Emoji';
+import { ListItemFrame, ListItemButton, ListItemText } from '@/components/ui/ListItem';
 import type { EnergyLevel } from '@/data/model';
 import type { Suggestion } from '@/logic/suggestions';
 import { badgeWords, reasonFor } from '@/logic/suggestionWords';
@@ -27,40 +27,40 @@ export function SuggestionRow({ suggestion, level, causes, ticked, onToggle }: P
   const reason = reasonFor(suggestion, level);
   const spokenBadge = outdoor && `Outdoors, ${causes?.length ? 'warning: ' : ''}${badgeWords(causes)}`;
   return (
-    <Strip ticked={ticked}>
-      <StripBody
+    <ListItemFrame ticked={ticked}>
+      <ListItemButton
         role="checkbox"
         checked={ticked}
         label={joined([name, spokenMinutes(durationMin), spokenBadge, reason, description], '. ')}
         onPress={() => onToggle(id)}
         style={styles.row}
       >
-        <Flow style={styles.marks}>
-          <TickBox ticked={ticked} />
+        <Row style={styles.marks}>
+          <CheckboxIcon ticked={ticked} />
           <Emoji>{emoji}</Emoji>
-        </Flow>
-        <StripWords>
-          <Flow spread style={styles.title}>
-            <Words variant="row">{name}</Words>
+        </Row>
+        <ListItemText>
+          <Row spread style={styles.title}>
+            <AppText variant="row">{name}</AppText>
             {durationMin !== null && (
-              <Words variant="tag" tone="soft">
+              <AppText variant="tag" color="secondary">
                 {shortMinutes(durationMin)}
-              </Words>
+              </AppText>
             )}
-          </Flow>
+          </Row>
           {description !== '' && (
-            <Words variant="small" tone="soft">
+            <AppText variant="small" color="secondary">
               {description}
-            </Words>
+            </AppText>
           )}
-          <Words variant="tag" tone="accent">
+          <AppText variant="tag" color="accent">
             {reason}
-          </Words>
+          </AppText>
           {/* Always there on an outdoor row, so that a late forecast does not change the row's height. */}
           {outdoor && <WeatherBadge causes={causes} />}
-        </StripWords>
-      </StripBody>
-    </Strip>
+        </ListItemText>
+      </ListItemButton>
+    </ListItemFrame>
   );
 }
 

@@ -1,65 +1,70 @@
 import { StyleSheet } from 'react-native';
 
-import { Card } from '@/components/common/Card';
-import { Fours } from '@/components/common/Flow';
-import { Pill } from '@/components/common/Pill';
-import { Strip, StripBody, StripWords } from '@/components/common/Strip';
-import { Touch } from '@/components/common/Touch';
-import { Words } from '@/components/common/Words';
-import { Face } from '@/components/mood/Face';
+import { Grid } from '@/components/layout/Grid';
+import { MoodFace } from '@/components/mood/MoodFace';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { ListItemFrame, ListItemButton, ListItemText } from '@/components/ui/ListItem';
+import { Touchable } from '@/components/ui/Touchable';
 import { LEVEL_ORDER, LEVELS } from '@/data/levels';
 import type { Day } from '@/data/model';
 import { useLatestCheckIn } from '@/hooks/useCheckIn';
-import { useGo } from '@/hooks/useGo';
+import { useNavigate } from '@/hooks/useNavigate';
 import { feeling, joined } from '@/logic/words';
-import { corner, gap } from '@/theme/tokens';
+import { borderRadius, gap } from '@/theme/tokens';
 
 type Props = { today: Day };
 
 export function CheckInPrompt({ today }: Props) {
   const checkIn = useLatestCheckIn(today);
-  const go = useGo();
+  const navigate = useNavigate();
 
   if (checkIn) {
     const headline = `Feeling ${feeling(checkIn.level)}`;
     return (
-      <Card fill="invitation">
-        <Strip>
-          <StripBody
+      <Card fill="callout">
+        <ListItemFrame>
+          <ListItemButton
             label={joined([headline, checkIn.note, 'Check in again'], '. ')}
-            onPress={() => go.checkIn()}
+            onPress={() => navigate.checkIn()}
             style={styles.chip}
           >
-            <Face level={checkIn.level} size={44} />
-            <StripWords>
-              <Words variant="row">{headline}</Words>
-              {checkIn.note !== '' && <Words variant="small">{checkIn.note}</Words>}
-              <Words variant="tag" tone="accent">
+            <MoodFace level={checkIn.level} size={44} />
+            <ListItemText>
+              <AppText variant="row">{headline}</AppText>
+              {checkIn.note !== '' && <AppText variant="small">{checkIn.note}</AppText>}
+              <AppText variant="tag" color="accent">
                 Check in again
-              </Words>
-            </StripWords>
-          </StripBody>
-        </Strip>
-        <Pill onPress={go.suggestions}>See suggestions</Pill>
+              </AppText>
+            </ListItemText>
+          </ListItemButton>
+        </ListItemFrame>
+        <Button onPress={navigate.suggestions}>See suggestions</Button>
       </Card>
     );
   }
 
   return (
     <>
-      <Fours>
+      <Grid>
         {LEVEL_ORDER.map((level) => (
-          <Touch key={level} label={LEVELS[level].label} onPress={() => go.checkIn(level)} style={styles.circle}>
-            <Face level={level} size={60} />
-            <Words variant="tag">{LEVELS[level].label}</Words>
-          </Touch>
+          <Touchable
+            key={level}
+            label={LEVELS[level].label}
+            onPress={() => navigate.checkIn(level)}
+            style={styles.circle}
+          >
+            <MoodFace level={level} size={60} />
+            <AppText variant="tag">{LEVELS[level].label}</AppText>
+          </Touchable>
         ))}
-      </Fours>
-      <Card fill="invitation">
-        <Words tone="soft" style={styles.centred}>
+      </Grid>
+      <Card fill="callout">
+        <AppText color="secondary" style={styles.centred}>
           Check in for a short list that suits you.
-        </Words>
-        <Pill onPress={() => go.checkIn()}>How are you feeling?</Pill>
+        </AppText>
+        <Button onPress={() => navigate.checkIn()}>How are you feeling?</Button>
       </Card>
     </>
   );
@@ -73,7 +78,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: gap.xs,
     paddingVertical: gap.xs,
-    borderRadius: corner.row,
+    borderRadius: borderRadius.row,
   },
   centred: { textAlign: 'center' },
 });

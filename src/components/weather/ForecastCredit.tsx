@@ -1,18 +1,18 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Pill } from '@/components/common/Pill';
-import { Words } from '@/components/common/Words';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
 import { useLicenceLink } from '@/hooks/useSettings';
 
 export function ForecastCredit() {
   return (
     <View>
-      <Words variant="small" tone="soft">
+      <AppText variant="small" color="secondary">
         Weather data from MET Norway. Rain in the next hour is worked out from its hourly values.
-      </Words>
-      <Pill kind="plain" role="link" icon="open-outline" onPress={useLicenceLink()} style={styles.link}>
+      </AppText>
+      <Button variant="text" role="link" icon="open-outline" onPress={useLicenceLink()} style={styles.link}>
         Licence: CC BY 4.0
-      </Pill>
+      </Button>
     </View>
   );
 }

@@ -1,18 +1,18 @@
 import { StyleSheet } from 'react-native';
 
-import { Card } from '@/components/common/Card';
-import { Emoji } from '@/components/common/Emoji';
-import { Flow } from '@/components/common/Flow';
-import { Heading } from '@/components/common/Heading';
-import { Tag } from '@/components/common/Tag';
-import { Words } from '@/components/common/Words';
+import { Row } from '@/components/layout/Row';
+import { AppText } from '@/components/ui/AppText';
+import { Badge } from '@/components/ui/Badge';
+import { Card } from '@/components/ui/Card';
+import { Emoji } from '@/components/ui/Emoji';
+import { Heading } from '@/components/ui/Heading';
 import type { Conditions, WeatherCache } from '@/data/model';
 import { useToday } from '@/hooks/useClock';
 import { useSetting } from '@/hooks/useSettings';
 import { timeOf } from '@/logic/days';
 import { weatherCauses } from '@/logic/weather';
 import { describeSky, outdoorVerdict, temperature, updatedLine } from '@/logic/weatherWords';
-import { extent } from '@/theme/tokens';
+import { sizes } from '@/theme/tokens';
 
 type Props = { forecast: WeatherCache; conditions: Conditions | null };
 
@@ -24,35 +24,35 @@ export function ForecastDetail({ forecast, conditions }: Props) {
   const friendly = conditions !== null && weatherCauses(conditions).length === 0;
   return (
     <>
-      <Card fill="invitation">
-        <Flow>
+      <Card fill="callout">
+        <Row>
           <Emoji size={48}>{sky.emoji}</Emoji>
-          <Words variant="title">{temperature(tempC, unit)}</Words>
-          <Words variant="row">{sky.label}</Words>
-        </Flow>
-        <Tag icon={friendly ? 'checkmark-circle' : 'warning'} warning={!friendly}>
+          <AppText variant="title">{temperature(tempC, unit)}</AppText>
+          <AppText variant="row">{sky.label}</AppText>
+        </Row>
+        <Badge icon={friendly ? 'checkmark-circle' : 'warning'} warning={!friendly}>
           {outdoorVerdict(conditions)}
-        </Tag>
-        <Words>{`Wind: ${windMs} m/s`}</Words>
-        <Words>{`Rain in the next hour: ${precipNextHourMm} mm`}</Words>
-        <Words variant="small" tone="soft">
+        </Badge>
+        <AppText>{`Wind: ${windMs} m/s`}</AppText>
+        <AppText>{`Rain in the next hour: ${precipNextHourMm} mm`}</AppText>
+        <AppText variant="small" color="secondary">
           {updatedLine(forecast, today)}
-        </Words>
+        </AppText>
       </Card>
       <Heading>Hour by hour</Heading>
       <Card>
         {forecast.hourly.map((hour) => {
           const { emoji, label } = describeSky(hour.symbol);
           return (
-            <Flow key={hour.time} accessible style={styles.hour}>
-              <Words variant="strong">{timeOf(Date.parse(hour.time))}</Words>
+            <Row key={hour.time} accessible style={styles.hour}>
+              <AppText variant="strong">{timeOf(Date.parse(hour.time))}</AppText>
               <Emoji size={20}>{emoji}</Emoji>
-              <Words variant="strong">{temperature(hour.tempC, unit)}</Words>
-              <Words variant="small" style={styles.sky}>
+              <AppText variant="strong">{temperature(hour.tempC, unit)}</AppText>
+              <AppText variant="small" style={styles.sky}>
                 {label}
-              </Words>
-              <Words variant="small" tone="soft">{`${hour.precipMm} mm`}</Words>
-            </Flow>
+              </AppText>
+              <AppText variant="small" color="secondary">{`${hour.precipMm} mm`}</AppText>
+            </Row>
           );
         })}
       </Card>
@@ -62,5 +62,5 @@ export function ForecastDetail({ forecast, conditions }: Props) {
 
 const styles = StyleSheet.create({
   hour: { rowGap: 0 },
-  sky: { flexGrow: 1, flexBasis: extent.oneWord },
+  sky: { flexGrow: 1, flexBasis: sizes.oneWord },
 });

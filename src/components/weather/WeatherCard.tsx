@@ -1,16 +1,16 @@
 import { StyleSheet } from 'react-native';
 
-import { Emoji } from '@/components/common/Emoji';
-import { Glyph } from '@/components/common/Glyph';
-import { Strip, StripBody, StripWords } from '@/components/common/Strip';
-import { Words } from '@/components/common/Words';
+import { AppText } from '@/components/ui/AppText';
+import { Emoji } from '@/components/ui/Emoji';
+import { Icon } from '@/components/ui/Icon';
+import { ListItemFrame, ListItemButton, ListItemText } from '@/components/ui/ListItem';
 import { useToday } from '@/hooks/useClock';
-import { useGo } from '@/hooks/useGo';
+import { useNavigate } from '@/hooks/useNavigate';
 import { useSetting } from '@/hooks/useSettings';
 import { useForecast, useWeatherAccess } from '@/hooks/useWeather';
 import { describeSky, outdoorVerdict, temperature, updatedLine } from '@/logic/weatherWords';
 import { joined } from '@/logic/words';
-import { corner, extent, gap } from '@/theme/tokens';
+import { borderRadius, sizes, gap } from '@/theme/tokens';
 
 type Props = { compact?: boolean };
 
@@ -26,7 +26,7 @@ export function WeatherCard({ compact }: Props) {
   const { status, ask, refresh } = useWeatherAccess();
   const unit = useSetting('unit');
   const today = useToday();
-  const go = useGo();
+  const navigate = useNavigate();
 
   const sky = forecast && describeSky(forecast.current.symbol);
   const { headline, note } = forecast
@@ -36,36 +36,36 @@ export function WeatherCard({ compact }: Props) {
 
   function onPress() {
     if (status === 'unasked') ask();
-    else if (status === 'off') go.settings();
+    else if (status === 'off') navigate.settings();
     else refresh();
-    if (forecast) go.weather();
+    if (forecast) navigate.weather();
   }
 
   return (
-    <Strip style={styles.bubble}>
+    <ListItemFrame style={styles.bubble}>
       {/* Every state has room for a forecast's three lines, so that one arriving seldom moves what is below. */}
-      <StripBody label={joined([headline, verdict, note], '. ')} onPress={onPress} style={!compact && styles.full}>
+      <ListItemButton label={joined([headline, verdict, note], '. ')} onPress={onPress} style={!compact && styles.full}>
         {sky ? (
           <Emoji size={compact ? 24 : 36}>{sky.emoji}</Emoji>
         ) : (
-          <Glyph name="partly-sunny-outline" size={36} tone="accent" />
+          <Icon name="partly-sunny-outline" size={36} color="accent" />
         )}
-        <StripWords>
-          <Words variant={compact ? 'strong' : 'row'}>{headline}</Words>
-          {verdict && <Words variant="tag">{verdict}</Words>}
+        <ListItemText>
+          <AppText variant={compact ? 'strong' : 'row'}>{headline}</AppText>
+          {verdict && <AppText variant="tag">{verdict}</AppText>}
           {note && (
-            <Words variant="small" tone="soft">
+            <AppText variant="small" color="secondary">
               {note}
-            </Words>
+            </AppText>
           )}
-        </StripWords>
-        <Glyph name="chevron-forward" tone="accent" />
-      </StripBody>
-    </Strip>
+        </ListItemText>
+        <Icon name="chevron-forward" color="accent" />
+      </ListItemButton>
+    </ListItemFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  bubble: { borderRadius: corner.card },
-  full: { minHeight: extent.weatherCard, gap: gap.md },
+  bubble: { borderRadius: borderRadius.card },
+  full: { minHeight: sizes.weatherCard, gap: gap.md },
 });

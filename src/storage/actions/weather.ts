@@ -7,11 +7,11 @@ import { ForecastRefused } from '@/services/weatherSource';
 import { callEnded, callStarted } from '@/storage/slices/forecastCall';
 import { locationSwitchedOff, settingsChanged } from '@/storage/slices/settings';
 import { forecastArrived } from '@/storage/slices/weather';
-import type { PlannerState, Thunk } from '@/storage/store';
+import type { RootState, Thunk } from '@/storage/store';
 
 const BACK_OFF_MS = 10 * 60 * 1000;
 
-function isDue({ settings, weather, forecastCall: { id, failure } }: PlannerState, tapped: boolean): boolean {
+function isDue({ settings, weather, forecastCall: { id, failure } }: RootState, tapped: boolean): boolean {
   if (!settings.locationEnabled || !settings.locationAsked || id !== null || isInBackground()) return false;
   if (weather && isFresh(weather, now())) return false;
   // A tap may cut the wait short, unless the provider itself asked for it.

@@ -1,0 +1,70 @@
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import { StyleSheet, View } from 'react-native';
+
+import { Grid } from '@/components/layout/Grid';
+import { SurfaceContext, AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { Touchable } from '@/components/ui/Touchable';
+import { useSetting } from '@/hooks/useSettings';
+import { borderRadius, sizes, layoutStyles, gap, palette } from '@/theme/tokens';
+
+export const TABS = [
+  { name: 'index', label: 'Today', icon: 'sunny' },
+  { name: 'schedule', label: 'Schedule', icon: 'calendar' },
+  { name: 'library', label: 'Library', icon: 'albums' },
+  { name: 'statistics', label: 'Statistics', icon: 'stats-chart' },
+] as const;
+
+type Props = { tab: (typeof TABS)[number]; active: boolean; onOpen: () => void };
+
+function TabButton({ tab: { label, icon }, active, onOpen }: Props) {
+  return (
+    <Touchable role="tab" label={label} checked={active} onPress={() => active || onOpen()} style={styles.tab}>
+      <View style={[styles.pill, active && styles.activePill]}>
+        <SurfaceContext value={active ? 'light' : 'dark'}>
+          <Icon name={active ? icon : `${icon}-outline`} />
+        </SurfaceContext>
+      </View>
+      <AppText variant="tab">{label}</AppText>
+    </Touchable>
+  );
+}
+
+export function TabBar({ state, navigateToTab, insets }: BottomTabBarProps) {
+  const started = useSetting('onboardingDone');
+  const current = state.routes[state.index]?.name;
+  // The welcome stands where Today will be.
+  if (!started && current === 'index') return null;
+
+  return (
+    <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      <Grid role="tablist" style={[layoutStyles.column, styles.tabs]}>
+        {TABS.map((tab) => {
+          const route = state.routes.find(({ name }) => name === tab.name);
+          return (
+            <TabButton
+              key={tab.name}
+              tab={tab}
+              active={tab.name === current}
+              onOpen={() => route && navigateToTab(route.key)}
+            />
+          );
+        })}
+      </Grid>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { backgroundColor: palette.primary },
+  tabs: { padding: 0 },
+  tab: {
+    flexGrow: 1,
+    minWidth: sizes.oneWord,
+    alignItems: 'center',
+    paddingVertical: gap.xs + 2,
+    borderRadius: borderRadius.row,
+  },
+  pill: { paddingHorizontal: gap.lg, paddingVertical: gap.xs, borderRadius: borderRadius.row },
+  activePill: { backgroundColor: palette.activePill },
+});
