@@ -17,6 +17,7 @@
       }
       #root {
         display: flex;
+        overflow: clip;
       }
       /* Two rings, so that focus shows on charcoal and on pink alike. */
       :focus-visible {
@@ -30,7 +31,7 @@
         box-shadow: none;
       }
       /* The tabs that are not showing. */
-      [inert] {
+      [inert]:not([data-testid='switch-picture']) {
         visibility: hidden;
         content-visibility: hidden;
       }

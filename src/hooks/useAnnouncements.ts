@@ -1,9 +1,9 @@
-import { useFocusEffect, useNavigation } from 'expo-router';
-import { useCallback, useEffect, useRef } from 'react';
+import { useNavigation } from 'expo-router';
+import { useEffect, useRef } from 'react';
 import type { HostInstance } from 'react-native';
-import Toast from 'react-native-toast-message';
 
 import { announce, focusHeading, keepFocus } from '@/services/screenReader';
+import { useWhileFocused } from './useWhileFocused';
 
 /** Speaks a message when it appears or changes. */
 export function useAnnounce(message: string | null | undefined | false) {
@@ -25,26 +25,15 @@ export function useAnnounceChanges(message: string) {
 /** A ref for a screen's heading. Focus goes to it whenever the screen is shown. */
 export function useHeadingFocus(title: string) {
   const heading = useRef<HostInstance>(null);
-  useFocusEffect(
-    useCallback(() => {
-      if (heading.current) focusHeading(heading.current, title);
-    }, [title]),
-  );
+  useWhileFocused(() => {
+    if (heading.current) focusHeading(heading.current, title);
+  }, title);
   return heading;
 }
 
-let confirming = false;
-
-/** Shows and speaks a short confirmation. */
-export function showToast(message: string) {
-  confirming = true;
-  Toast.show({ text1: message });
-  announce(message);
-}
-
-/** Runs on every press. The person has moved on, so the last confirmation goes, and focus must not get lost. */
-export function movedOn() {
-  if (confirming) Toast.hide();
-  confirming = false;
-  keepFocus();
+/** A press can remove the control that had focus, and focus must not get lost with it. */
+export function useKeepFocus(press: object | null) {
+  useEffect(() => {
+    if (press) keepFocus();
+  }, [press]);
 }

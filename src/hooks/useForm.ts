@@ -1,15 +1,20 @@
-import { useFormik, type FormikValues } from 'formik';
+import { useFormik, type FormikErrors, type FormikValues } from 'formik';
 import { useRef, useState } from 'react';
+import type { HostInstance } from 'react-native';
 
+import type { FormErrors } from '@/logic/forms';
 import { useLeaveGuard } from './useLeaveGuard';
 
+export interface Scroller {
+  scrollIntoView(view: HostInstance): void;
+}
+
 interface Options<Values> {
-  initial: Values;
+  initialValues: Values;
   /** Messages by field, in the order of the fields on the screen. */
-  validate: (values: Values) => Partial<Record<keyof Values, string>>;
-  /** Returns a refusal if nothing could be saved. */
-  save: (values: Values) => string | undefined | void;
-  onSaved: () => void;
+  validate: (values: Values) => FormErrors<Values>;
+  /** Calls `finish` once it has tried to save, with the refusal if there was one. True from it means: move on. */
+  onSubmit: (values: Values, finish: (refusal?: string) => boolean) => void;
   /** Whether leaving should ask first. By default, after any change. */
   worthKeeping?: (values: Values) => boolean;
 }
@@ -18,51 +23,63 @@ type TextFields<Values> = { [Name in keyof Values]: Values[Name] extends string 
 
 /** A form that saves once, shows its errors from the first try on, and does not lose typing unasked. */
 export function useForm<Values extends FormikValues>({
-  initial,
+  initialValues,
   validate,
-  save,
-  onSaved,
+  onSubmit,
   worthKeeping,
 }: Options<Values>) {
   const saved = useRef(false);
-  const inputs = useRef(new Map<string, { focus(): void } | null>());
+  const page = useRef<Scroller>(null);
+  const views = useRef(new Map<string, HostInstance | null>());
+  const [tried, setTried] = useState(false);
   const [refusal, setRefusal] = useState<string>();
 
-  const { values, dirty, submitCount, setFieldValue, submitForm } = useFormik<Values>({
-    initialValues: initial,
-    validate: validate,
-    validateOnChange: false,
+  const { values, errors, dirty, setFieldValue, validateForm } = useFormik<Values>({
+    initialValues,
+    validate: validate as (values: Values) => FormikErrors<Values>,
+    validateOnChange: tried,
     validateOnBlur: false,
-    async onSubmit(valid) {
-      if (saved.current) return false;
-      const refused = save(valid) || undefined;
-      setRefusal(refused);
-      saved.current = !refused;
-      return saved.current;
-    },
+    // `submit` needs the errors too, to bring the first into view, so it takes over from here.
+    onSubmit() {},
   });
-  const guard = useLeaveGuard(worthKeeping ? worthKeeping(values) : dirty);
-  const errors = submitCount > 0 ? validate(values) : ({} as ReturnType<typeof validate>);
+  const guard = useLeaveGuard(dirty && (worthKeeping?.(values) ?? true));
   const set: <Name extends keyof Values & string>(name: Name, value: Values[Name]) => void = setFieldValue;
+
+  function finish(refused?: string) {
+    setRefusal(refused);
+    saved.current = !refused;
+    if (!refused) guard.release();
+    return !refused;
+  }
+
+  /** The props that any field takes. */
+  const control = (name: keyof Values & string) => ({
+    error: (errors as FormErrors<Values>)[name],
+    ref: (view: HostInstance | null) => void views.current.set(name, view),
+  });
 
   return {
     values,
-    errors,
+    errors: errors as FormErrors<Values>,
     refusal,
     guard,
     set,
-    /** The props of a text field. */
-    field: (name: TextFields<Values>) => ({
+    finish,
+    control,
+    pageRef: (scroller: Scroller | null) => void (page.current = scroller),
+    textField: (name: TextFields<Values>) => ({
+      ...control(name),
       value: values[name] as string,
-      error: errors[name],
       onChangeText: (text: string) => set(name, text as Values[typeof name]),
-      ref: (input: { focus(): void } | null) => void inputs.current.set(name, input),
     }),
     async submit() {
-      inputs.current.get(Object.keys(validate(values))[0] ?? '')?.focus();
-      if (!(await submitForm())) return;
-      guard.release();
-      onSaved();
+      const [firstWrong] = Object.keys(await validateForm());
+      if (saved.current) return;
+      if (firstWrong === undefined) return onSubmit(values, finish);
+      setTried(true);
+      const view = views.current.get(firstWrong);
+      if (view) page.current?.scrollIntoView(view);
+      if (typeof values[firstWrong] === 'string') view?.focus();
     },
   };
 }

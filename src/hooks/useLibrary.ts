@@ -1,13 +1,13 @@
 import { useMemo } from 'react';
 
+import { showToast } from '@/components/toast/showToast';
 import type { Activity, ActivityDetails } from '@/data/model';
 import { upcomingItems } from '@/logic/schedule';
 import { addActivities, addStarters, changeActivity, deleteActivity } from '@/storage/actions/library';
 import { selectActivities, selectActivity } from '@/storage/selectors';
 import { activitiesReordered } from '@/storage/slices/activities';
-import { showToast } from './useAnnouncements';
 import { useToday } from './useClock';
-import { useAppSelector, useAppDispatch } from './useStore';
+import { useAppDispatch, useAppSelector } from './useStore';
 
 export const useActivities = () => useAppSelector(selectActivities);
 

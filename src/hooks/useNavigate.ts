@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { useRouter, type Href } from 'expo-router';
 import { useMemo } from 'react';
 
 import type { Day, EnergyLevel, ScheduleItem } from '@/data/model';
@@ -11,7 +11,7 @@ const unlessToday = (day?: Day) => (day === currentDay() ? undefined : day);
 export function useNavigate() {
   const router = useRouter();
   return useMemo(() => {
-    function toTab(href: string) {
+    function toTab(href: Href) {
       // Two steps, so that Back from the tab leads to the tab before it.
       if (router.canDismiss()) router.dismissAll();
       router.navigate(href);

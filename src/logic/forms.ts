@@ -5,7 +5,7 @@ import type { ActivityDetails, EnergyLevel, Timing } from '@/data/model';
 import { isOneEmoji, lengthError, plainDigits, tidy } from './text';
 import { readTime } from './times';
 
-type FormErrors<Form> = Partial<Record<keyof Form, string>>;
+export type FormErrors<Form> = Partial<Record<keyof Form, string>>;
 
 // Formik takes any key as an error, even one whose value is undefined.
 const onlyFound = <Form>(errors: FormErrors<Form>) =>

@@ -8,7 +8,7 @@ import { forLinkedDay } from '@/components/schedule/forLinkedDay';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { ListItemFrame } from '@/components/ui/ListItem';
+import { ListItemFrame } from '@/components/ui/ListItemFrame';
 import { useActiveActivities, useActivities } from '@/hooks/useLibrary';
 import { useNavigate } from '@/hooks/useNavigate';
 import { longDay } from '@/logic/days';
@@ -25,9 +25,10 @@ export const AddToDayPage = forLinkedDay(function AddToDay({ day }) {
       back
       title="Add to the plan"
       subtitle={longDay(day)}
-      entries={found}
-      foundBy={query}
-      renderEntry={(activity) => (
+      data={found}
+      screenful={7}
+      dataKey={query}
+      renderItem={({ item: activity }) => (
         <ListItemFrame>
           <ActivitySummary activity={activity} onPress={() => navigate.newItem(day, activity.id)} />
         </ListItemFrame>

@@ -11,7 +11,7 @@ import { useSaveCheckIn } from '@/hooks/useCheckIn';
 import { useForm } from '@/hooks/useForm';
 import { useNavigate } from '@/hooks/useNavigate';
 import { useForecastAhead } from '@/hooks/useWeather';
-import { validateCheckIn, readLevel, type CheckInForm } from '@/logic/forms';
+import { readLevel, validateCheckIn, type CheckInForm } from '@/logic/forms';
 import { tidy } from '@/logic/text';
 
 export function CheckInPage() {
@@ -20,10 +20,13 @@ export function CheckInPage() {
   const navigate = useNavigate();
   useForecastAhead();
   const form = useForm<CheckInForm>({
-    initial: { level: readLevel(params.level), note: '' },
+    initialValues: { level: readLevel(params.level), note: '' },
     validate: validateCheckIn,
-    save: ({ level, note }) => level && saveCheckIn(level, note),
-    onSaved: navigate.suggestionsInstead,
+    onSubmit({ level, note }, finish) {
+      if (level) saveCheckIn(level, note);
+      finish();
+      navigate.suggestionsInstead();
+    },
     worthKeeping: ({ note }) => tidy(note) !== '',
   });
   return (
@@ -44,7 +47,7 @@ export function CheckInPage() {
         hint="Just for you. It is never shared."
         limit={LIMITS.note}
         multiline
-        {...form.field('note')}
+        {...form.textField('note')}
       />
       <DiscardDialog guard={form.guard} />
     </Page>

@@ -5,11 +5,11 @@ import { Column } from '@/components/layout/Column';
 import { ListPage } from '@/components/layout/ListPage';
 import { ActivityMenu } from '@/components/library/ActivityMenu';
 import { ActivityRow } from '@/components/library/ActivityRow';
-import { AddActivityButton } from '@/components/library/AddActivityButton';
 import { EmptyLibrary } from '@/components/library/EmptyLibrary';
 import { LibraryFilters } from '@/components/library/LibraryFilters';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { FloatingButton } from '@/components/ui/FloatingButton';
 import { Heading } from '@/components/ui/Heading';
 import type { Activity } from '@/data/model';
 import { useActivities } from '@/hooks/useLibrary';
@@ -38,9 +38,10 @@ export function LibraryPage() {
             </Button>
           )
         }
-        entries={found}
-        foundBy={filter}
-        renderEntry={(activity) => (
+        data={found}
+        screenful={7}
+        dataKey={filter}
+        renderItem={({ item: activity }) => (
           <Column>
             {activity === firstArchived && <Heading>Archived</Heading>}
             <ActivityRow activity={activity} onOptions={setOptionsFor} />
@@ -54,7 +55,7 @@ export function LibraryPage() {
           </EmptyState>
         )}
       </ListPage>
-      {!empty && <AddActivityButton />}
+      {!empty && <FloatingButton label="Add activity" icon="add" onPress={() => navigate.newActivity()} />}
       {optionsFor && <ActivityMenu activity={optionsFor} canReorder={canReorder} onClose={() => setOptionsFor(null)} />}
     </View>
   );

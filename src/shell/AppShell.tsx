@@ -1,6 +1,7 @@
 import { PaperProvider } from 'react-native-paper';
 
 import { GestureRoot } from '@/components/gestures/GestureRoot';
+import { KeyboardProvider } from '@/components/layout/keyboard';
 import { layoutStyles, paperTheme } from '@/theme/tokens';
 import { DataGate } from './DataGate';
 import { ScreenStack } from './ScreenStack';
@@ -12,9 +13,11 @@ export function AppShell() {
   return (
     <GestureRoot style={layoutStyles.fill}>
       <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
-        <DataGate>
-          <ScreenStack />
-        </DataGate>
+        <KeyboardProvider>
+          <DataGate>
+            <ScreenStack />
+          </DataGate>
+        </KeyboardProvider>
       </PaperProvider>
     </GestureRoot>
   );

@@ -1,5 +1,5 @@
 import { Stack } from 'expo-router';
-import { KeyboardAvoidingView, StatusBar, View } from 'react-native';
+import { StatusBar, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { TapGuard } from '@/components/tapGuard/TapGuard';
@@ -9,16 +9,19 @@ import { layoutStyles, palette } from '@/theme/tokens';
 import { StorageNotices } from './StorageNotices';
 
 // Screens change without motion: it is calmer, and nothing is on the move under a finger.
-const OPTIONS = { headerShown: false, animation: 'none', contentStyle: { backgroundColor: palette.screen } } as const;
+const OPTIONS = {
+  headerShown: false,
+  animation: 'none',
+  // From iOS 26, a drag to the right anywhere would go Back, and an unsteady tap is such a drag.
+  fullScreenGestureEnabled: false,
+  contentStyle: { backgroundColor: palette.screen },
+} as const;
 
 export function ScreenStack() {
   const { top, left, right } = useSafeAreaInsets();
   const started = useSetting('onboardingDone');
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      style={[layoutStyles.fill, { backgroundColor: started ? palette.screen : palette.welcome }]}
-    >
+    <View style={[layoutStyles.fill, { backgroundColor: started ? palette.screen : palette.welcome }]}>
       <StatusBar barStyle={started ? 'light-content' : 'dark-content'} />
       <View role="main" style={[layoutStyles.fill, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
         <StorageNotices />
@@ -26,6 +29,6 @@ export function ScreenStack() {
       </View>
       <Toaster />
       <TapGuard />
-    </KeyboardAvoidingView>
+    </View>
   );
 }

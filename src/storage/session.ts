@@ -2,12 +2,12 @@ import { persistStore } from 'redux-persist';
 
 import type { PlannerData } from '@/data/model';
 import { watchForeground } from '@/services/clock';
-import { markForErasing } from './persistence/erase';
-import type { Loaded } from './persistence/load';
-import { toRows } from './persistence/rows';
-import { createRowWriter } from './persistence/rowWriter';
-import { unreadableChanged, unsavedChanged } from './slices/health';
-import { locationSwitchedOff } from './slices/settings';
+import { markForErasing } from '@/storage/persistence/erase';
+import type { Loaded } from '@/storage/persistence/load';
+import { toRows } from '@/storage/persistence/rows';
+import { createRowWriter } from '@/storage/persistence/rowWriter';
+import { unreadableChanged, unsavedChanged } from '@/storage/slices/health';
+import { locationSwitchedOff } from '@/storage/slices/settings';
 import { createAppStore, type AppStore } from './store';
 
 export interface Session {

@@ -2,22 +2,26 @@ import { combineSlices, configureStore, type ThunkAction, type UnknownAction } f
 import { persistReducer, type Storage } from 'redux-persist';
 
 import { FIRST_LAUNCH } from '@/data/defaults';
-import { activitiesSlice } from './slices/activities';
-import { checkInsSlice } from './slices/checkIns';
-import { forecastCallSlice } from './slices/forecastCall';
-import { healthSlice } from './slices/health';
-import { itemsSlice } from './slices/items';
-import { settingsSlice } from './slices/settings';
-import { weatherSlice } from './slices/weather';
+import { activitiesSlice } from '@/storage/slices/activities';
+import { checkInsSlice } from '@/storage/slices/checkIns';
+import { forecastCallSlice } from '@/storage/slices/forecastCall';
+import { healthSlice } from '@/storage/slices/health';
+import { itemsSlice } from '@/storage/slices/items';
+import { settingsSlice } from '@/storage/slices/settings';
+import { weatherSlice } from '@/storage/slices/weather';
+import { undoSlice, withUndo } from './undo';
 
-export const rootReducer = combineSlices(
-  activitiesSlice,
-  itemsSlice,
-  checkInsSlice,
-  settingsSlice,
-  weatherSlice,
-  forecastCallSlice,
-  healthSlice,
+export const rootReducer = withUndo(
+  combineSlices(
+    activitiesSlice,
+    itemsSlice,
+    checkInsSlice,
+    settingsSlice,
+    weatherSlice,
+    forecastCallSlice,
+    healthSlice,
+    undoSlice,
+  ),
 );
 
 export function createAppStore(storage: Storage) {

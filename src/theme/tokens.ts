@@ -43,7 +43,8 @@ export const borderRadius = { row: 12, card: 16, dialog: 20, pill: 28 } as const
 const textSize = (points: number) => (Platform.OS === 'web' ? (`${points / 16}rem` as unknown as number) : points);
 
 /** A length that grows with the text in it. */
-const scaledSize = (points: number) => (Platform.OS === 'web' ? textSize(points) : points * PixelRatio.getFontScale());
+export const scaledSize = (points: number) =>
+  Platform.OS === 'web' ? textSize(points) : points * PixelRatio.getFontScale();
 
 export const sizes = {
   target: 48,
@@ -53,11 +54,12 @@ export const sizes = {
   /** The least room that a row's words get before its buttons move to another line. */
   rowText: scaledSize(170),
   oneWord: scaledSize(68),
-  weatherCard: scaledSize(76),
+  statusBar: 70,
 } as const;
 
 export const layoutStyles = StyleSheet.create({
   fill: { flex: 1 },
+  listGap: { marginBottom: gap.sm },
   column: { width: '100%', maxWidth: sizes.content, alignSelf: 'center', padding: gap.lg },
 });
 
@@ -95,11 +97,10 @@ export const textColors = {
 
 /** All that the Paper parts we use read. Starting from Paper's own theme would bring the whole library with it. */
 export const paperTheme = {
+  animation: { scale: 0 },
   colors: {
     primary: palette.primary,
     surface: palette.card,
     onSurface: palette.onCard,
-    backdrop: palette.backdrop,
-    elevation: { level0: 'transparent', level1: palette.panel, level3: palette.panel },
   },
 };

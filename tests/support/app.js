@@ -1,7 +1,7 @@
 // Drives the real app, through its real router and store, the way a person would.
 import { router } from 'expo-router';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 import { device } from './device';
 import { fromStorage, toStorage } from './records';
@@ -34,7 +34,10 @@ export async function restart(initialUrl) {
   await launch(undefined, initialUrl);
 }
 
-export const control = (name, role = 'button') => screen.getByRole(role, { name });
+export const control = (name, role = 'button') =>
+  role === 'tab' && Platform.OS === 'ios'
+    ? screen.getByRole('button', { name: new RegExp(`^${name}, tab, `) })
+    : screen.getByRole(role, { name });
 
 export async function tap(name, role) {
   await fireEvent.press(control(name, role));

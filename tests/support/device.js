@@ -19,6 +19,8 @@ function resetDevice() {
     shared: [],
     spoken: [],
     appStateListeners: new Set(),
+    keyboardVisible: false,
+    keyboardListeners: new Set(),
   });
 }
 

@@ -7,6 +7,7 @@ import { MORNING } from './records';
 jest.mock('@react-native-async-storage/async-storage', () => require('./device').storage);
 jest.mock('expo-location', () => require('./device').location);
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('react-native-keyboard-controller', () => require('./keyboard'));
 // Dragging needs real layout, so it is tested in the browser.
 jest.mock('react-native-sortables', () => ({
   Grid: ({ data, renderItem }) =>

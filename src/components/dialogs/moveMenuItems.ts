@@ -1,4 +1,4 @@
-import { showToast } from '@/hooks/useAnnouncements';
+import { showToast } from '@/components/toast/showToast';
 import { stepOrder } from '@/logic/order';
 import type { MenuItem } from './MenuDialog';
 

@@ -5,8 +5,8 @@ import { moveMenuItems } from '@/components/dialogs/moveMenuItems';
 import { AppText } from '@/components/ui/AppText';
 import { Emoji } from '@/components/ui/Emoji';
 import { IconButton } from '@/components/ui/IconButton';
-import { ListItemFrame } from '@/components/ui/ListItem';
-import { sizes, gap } from '@/theme/tokens';
+import { ListItemFrame } from '@/components/ui/ListItemFrame';
+import { gap, sizes } from '@/theme/tokens';
 
 interface Entry {
   id: string;

@@ -1,9 +1,10 @@
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import type { ComponentProps } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { gap } from '@/theme/tokens';
 
 /** Things one under another, closer than a page's sections. */
-export function Column({ style, ...rest }: ViewProps) {
+export function Column({ style, ...rest }: ComponentProps<typeof View>) {
   return <View {...rest} style={[styles.column, style]} />;
 }
 

@@ -1,46 +1,67 @@
-import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { useDeferredValue, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { FlatList, StyleSheet, View, type ScrollViewProps } from 'react-native';
 
-import { sizes, layoutStyles, gap } from '@/theme/tokens';
+import { gap, layoutStyles, sizes } from '@/theme/tokens';
+import { KeyboardAwareScrollView } from './keyboard';
+import { PageFooter } from './PageFooter';
 import { PageHeader, type PageHeaderProps } from './PageHeader';
+import { useSteadyScroll } from './useSteadyScroll';
 
-type Props<Entry> = PageHeaderProps & {
-  entries: readonly Entry[];
-  renderEntry: (entry: Entry) => ReactElement;
-  /** The search or filter that gave these entries. When it changes, the first screenful is drawn before the rest. */
-  foundBy: unknown;
+type Props<Item> = PageHeaderProps & {
+  data: readonly Item[];
+  renderItem: (info: { item: Item }) => ReactElement;
+  /** How many rows fill a phone's screen. */
+  screenful: number;
+  /** The search or the day that gave this data. When it changes, the list returns to its top and draws that first. */
+  dataKey: unknown;
   /** What stands between the title and the list. */
   children?: ReactNode;
+  below?: ReactElement;
+  floating?: ReactNode;
+  status?: ReactNode;
 };
 
-const SCREENFUL = 7;
+const renderScrollView = (props: ScrollViewProps) => <KeyboardAwareScrollView {...props} bottomOffset={gap.sm} />;
 
 /** A screen for a list that can be hundreds long. It draws only the rows near the view. */
-export function ListPage<Entry extends { id: string }>(props: Props<Entry>) {
-  const { entries, renderEntry, foundBy, children, ...header } = props;
-  const settled = useDeferredValue(foundBy) === foundBy;
+export function ListPage<Item extends { id: string }>(props: Props<Item>) {
+  const { data, renderItem, screenful, dataKey, children, below, floating, status, title, subtitle, back, actions } =
+    props;
+  const list = useRef<FlatList<Item>>(null);
+  const { minHeight, handlers } = useSteadyScroll();
+  const settled = useDeferredValue(dataKey, null) === dataKey;
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [dataKey]);
   return (
-    <FlatList
-      data={settled ? entries : entries.slice(0, SCREENFUL)}
-      renderItem={({ item }) => <View style={styles.entry}>{renderEntry(item)}</View>}
-      ListHeaderComponent={
-        <View style={styles.header}>
-          <PageHeader {...header} />
-          {children}
-        </View>
-      }
-      initialNumToRender={SCREENFUL}
-      maxToRenderPerBatch={4}
-      windowSize={3}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[layoutStyles.column, styles.content]}
-    />
+    <View style={layoutStyles.fill}>
+      <View style={layoutStyles.fill}>
+        <FlatList
+          {...handlers}
+          ref={list}
+          data={settled ? data : data.slice(0, screenful)}
+          renderItem={renderItem}
+          renderScrollComponent={renderScrollView}
+          ListHeaderComponent={
+            <>
+              <PageHeader title={title} subtitle={subtitle} back={back} actions={actions} />
+              {children}
+            </>
+          }
+          ListHeaderComponentStyle={styles.header}
+          ListFooterComponent={below}
+          initialNumToRender={screenful}
+          maxToRenderPerBatch={4}
+          windowSize={3}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[layoutStyles.column, Boolean(floating) && styles.clearOfButton, { minHeight }]}
+        />
+        {floating}
+      </View>
+      <PageFooter atScreenEdge={back === true} status={status} />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  // Room for a floating button or the home bar.
-  content: { paddingBottom: sizes.row + gap.xxl },
   header: { gap: gap.md, marginBottom: gap.md },
-  entry: { marginBottom: gap.sm },
+  clearOfButton: { paddingBottom: sizes.row + gap.xxl },
 });

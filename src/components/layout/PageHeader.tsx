@@ -11,22 +11,25 @@ import { Row } from './Row';
 export type PageHeaderProps = {
   title: string;
   subtitle?: string;
-  /** A way back above the title: plain Back, or one in its own words. */
-  back?: true | { label: string; onPress: () => void };
+  back?: true;
+  /** Stands opposite Back. */
+  link?: ReactNode;
   picture?: ReactNode;
   actions?: ReactNode;
 };
 
-export function PageHeader({ title, subtitle, back, picture, actions }: PageHeaderProps) {
+export function PageHeader({ title, subtitle, back, link, picture, actions }: PageHeaderProps) {
   const heading = useHeadingFocus(title);
   const navigate = useNavigate();
-  const way = back === true ? { label: 'Back', onPress: navigate.back } : back;
   return (
     <View>
-      {way && (
-        <Button variant="text" icon="chevron-back" onPress={way.onPress} style={styles.back}>
-          {way.label}
-        </Button>
+      {back && (
+        <Row spread style={styles.links}>
+          <Button variant="text" icon="chevron-back" onPress={navigate.back}>
+            Back
+          </Button>
+          {link}
+        </Row>
       )}
       <Row spread>
         <Row style={styles.titles}>
@@ -45,6 +48,6 @@ export function PageHeader({ title, subtitle, back, picture, actions }: PageHead
 }
 
 const styles = StyleSheet.create({
-  back: { alignSelf: 'flex-start', marginTop: -gap.sm },
+  links: { rowGap: 0, marginTop: -gap.sm },
   titles: { maxWidth: '100%', columnGap: gap.md },
 });

@@ -1,6 +1,7 @@
 import { DiscardDialog } from '@/components/dialogs/DiscardDialog';
 import { Deferred } from '@/components/layout/Deferred';
 import { Page } from '@/components/layout/Page';
+import { showToast } from '@/components/toast/showToast';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ChipGroup } from '@/components/ui/ChipGroup';
@@ -12,11 +13,10 @@ import { DEFAULT_EMOJI } from '@/data/defaults';
 import { LEVEL_ORDER, LEVELS } from '@/data/levels';
 import { LIMITS } from '@/data/limits';
 import type { Activity, EnergyLevel } from '@/data/model';
-import { showToast } from '@/hooks/useAnnouncements';
 import { useForm } from '@/hooks/useForm';
 import { useLibraryActions } from '@/hooks/useLibrary';
 import { useNavigate } from '@/hooks/useNavigate';
-import { activityForm, validateActivity, DURATION_HINT, readActivity, readDuration } from '@/logic/forms';
+import { activityForm, DURATION_HINT, readActivity, readDuration, validateActivity } from '@/logic/forms';
 import { toggled } from '@/logic/order';
 import { isTooLong } from '@/logic/suggestions';
 import { listed } from '@/logic/words';
@@ -32,16 +32,17 @@ export function ActivityEditor({ activity, level }: Props) {
   const navigate = useNavigate();
   const { add, change } = useLibraryActions();
   const form = useForm({
-    initial: activityForm(activity ?? { energyLevels: level && [level] }),
+    initialValues: activityForm(activity ?? { energyLevels: level && [level] }),
     validate: validateActivity,
-    save: (values) => (activity ? change(activity.id, readActivity(values)) : add(readActivity(values)).refusal),
-    onSaved() {
+    onSubmit(values, finish) {
+      if (!finish(activity ? void change(activity.id, readActivity(values)) : add(readActivity(values)).refusal))
+        return;
       if (level) navigate.back();
       else navigate.library();
       showToast('Activity saved');
     },
   });
-  const { values, errors, field, set } = form;
+  const { values, errors, textField, set } = form;
   const wrong = Object.keys(errors).map((name) => FIELD_NAMES[name] ?? name);
   const tooLong = isTooLong(readDuration(values.duration) ?? null, 'overwhelmed');
 
@@ -62,14 +63,14 @@ export function ActivityEditor({ activity, level }: Props) {
       }
     >
       <Card>
-        <TextField label="Name" limit={LIMITS.name} {...field('name')} />
+        <TextField label="Name" limit={LIMITS.name} {...textField('name')} />
         <TextField
           label="Emoji"
           hint={`One from your emoji keyboard. Blank gives ${DEFAULT_EMOJI}.`}
           selectTextOnFocus
-          {...field('emoji')}
+          {...textField('emoji')}
         />
-        <TextField label="Description (optional)" limit={LIMITS.description} multiline {...field('description')} />
+        <TextField label="Description (optional)" limit={LIMITS.description} multiline {...textField('description')} />
       </Card>
       <Card>
         <ChipGroup
@@ -80,12 +81,12 @@ export function ActivityEditor({ activity, level }: Props) {
           error={errors.energyLevels}
           onChoose={(option) => set('energyLevels', toggled(values.energyLevels, option))}
         />
-        <SwitchRow label="Outdoor" value={values.outdoor} onToggle={() => set('outdoor', !values.outdoor)} />
+        <SwitchRow label="Outdoor" value={values.outdoor} onValueChange={() => set('outdoor', !values.outdoor)} />
         <TextField
           label="Duration in minutes"
           hint={tooLong ? TOO_LONG : DURATION_HINT}
           inputMode="numeric"
-          {...field('duration')}
+          {...textField('duration')}
         />
       </Card>
       <Deferred>

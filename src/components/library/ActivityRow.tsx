@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { useGestureParts } from '@/components/gestures/useGestureParts';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
-import { ListItemFrame } from '@/components/ui/ListItem';
+import { ListItemFrame } from '@/components/ui/ListItemFrame';
 import type { Activity } from '@/data/model';
 import { useArchiving, useLibraryActions } from '@/hooks/useLibrary';
 import { useNavigate } from '@/hooks/useNavigate';

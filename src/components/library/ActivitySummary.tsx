@@ -4,7 +4,7 @@ import { Row } from '@/components/layout/Row';
 import { AppText } from '@/components/ui/AppText';
 import { Emoji } from '@/components/ui/Emoji';
 import { Icon } from '@/components/ui/Icon';
-import { ListItemButton, ListItemText } from '@/components/ui/ListItem';
+import { ListItemButton, ListItemText } from '@/components/ui/ListItemFrame';
 import { LEVELS } from '@/data/levels';
 import type { Activity } from '@/data/model';
 import { joined } from '@/logic/words';

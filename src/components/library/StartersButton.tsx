@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
+import { showToast } from '@/components/toast/showToast';
 import { Button } from '@/components/ui/Button';
 import { ErrorText } from '@/components/ui/ErrorText';
-import { showToast } from '@/hooks/useAnnouncements';
 import { useLibraryActions } from '@/hooks/useLibrary';
 import { counted } from '@/logic/words';
 

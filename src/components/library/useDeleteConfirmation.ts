@@ -1,6 +1,6 @@
 import type { Confirmation } from '@/components/dialogs/ConfirmDialog';
+import { showToast } from '@/components/toast/showToast';
 import type { Activity } from '@/data/model';
-import { showToast } from '@/hooks/useAnnouncements';
 import { useLibraryActions, useUpcomingItems } from '@/hooks/useLibrary';
 import { deleteQuestion } from '@/logic/schedule';
 

@@ -1,12 +1,12 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { Grid } from '@/components/layout/Grid';
-import { SurfaceContext, AppText } from '@/components/ui/AppText';
+import { AppText, SurfaceContext } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { useSetting } from '@/hooks/useSettings';
-import { borderRadius, sizes, layoutStyles, gap, palette } from '@/theme/tokens';
+import { borderRadius, gap, layoutStyles, palette, sizes } from '@/theme/tokens';
 
 export const TABS = [
   { name: 'index', label: 'Today', icon: 'sunny' },
@@ -17,9 +17,15 @@ export const TABS = [
 
 type Props = { tab: (typeof TABS)[number]; active: boolean; onOpen: () => void };
 
-function TabButton({ tab: { label, icon }, active, onOpen }: Props) {
+function TabButton({ tab, active, onOpen }: Props) {
+  const { label, icon } = tab;
+  // VoiceOver has no trait for a tab, so on iOS the name says it.
+  const spoken =
+    Platform.OS === 'ios'
+      ? ({ role: 'button', label: `${label}, tab, ${TABS.indexOf(tab) + 1} of ${TABS.length}` } as const)
+      : ({ role: 'tab', label } as const);
   return (
-    <Touchable role="tab" label={label} checked={active} onPress={() => active || onOpen()} style={styles.tab}>
+    <Touchable {...spoken} selected={active} onPress={() => active || onOpen()} style={styles.tab}>
       <View style={[styles.pill, active && styles.activePill]}>
         <SurfaceContext value={active ? 'light' : 'dark'}>
           <Icon name={active ? icon : `${icon}-outline`} />

@@ -1,8 +1,8 @@
 import { ConfirmDialog } from '@/components/dialogs/ConfirmDialog';
 import { MenuDialog } from '@/components/dialogs/MenuDialog';
 import { moveMenuItems } from '@/components/dialogs/moveMenuItems';
+import { showToast } from '@/components/toast/showToast';
 import type { ScheduleItem } from '@/data/model';
-import { showToast } from '@/hooks/useAnnouncements';
 import { useNavigate } from '@/hooks/useNavigate';
 import { useScheduleActions } from '@/hooks/useSchedule';
 import type { ItemDialog } from './ItemRow';

@@ -8,7 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { CheckboxIcon } from '@/components/ui/CheckboxIcon';
 import { Emoji } from '@/components/ui/Emoji';
 import { IconButton } from '@/components/ui/IconButton';
-import { ListItemFrame, ListItemButton, ListItemText } from '@/components/ui/ListItem';
+import { ListItemButton, ListItemFrame, ListItemText } from '@/components/ui/ListItemFrame';
 import type { ScheduleItem } from '@/data/model';
 import { useScheduleActions } from '@/hooks/useSchedule';
 import { timeSpan } from '@/logic/schedule';

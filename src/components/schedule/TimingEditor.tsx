@@ -3,12 +3,13 @@ import { StyleSheet } from 'react-native';
 import { DiscardDialog } from '@/components/dialogs/DiscardDialog';
 import { Page } from '@/components/layout/Page';
 import { Row } from '@/components/layout/Row';
+import { showToast } from '@/components/toast/showToast';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ErrorText } from '@/components/ui/ErrorText';
 import { TextField } from '@/components/ui/TextField';
 import type { Day, Timing } from '@/data/model';
-import { showToast, useAnnounceChanges } from '@/hooks/useAnnouncements';
+import { useAnnounceChanges } from '@/hooks/useAnnouncements';
 import { useForm } from '@/hooks/useForm';
 import { useNavigate } from '@/hooks/useNavigate';
 import { longDay } from '@/logic/days';
@@ -32,10 +33,10 @@ const NUDGES = [-60, 60, -15, 15];
 export function TimingEditor({ name, day, timing, saveLabel, confirmation, onSave }: Props) {
   const navigate = useNavigate();
   const form = useForm({
-    initial: timingForm(timing),
+    initialValues: timingForm(timing),
     validate: validateTiming,
-    save: (values) => onSave(readTiming(values)),
-    onSaved() {
+    onSubmit(values, finish) {
+      if (!finish(onSave(readTiming(values)) || undefined)) return;
       navigate.schedule(day);
       showToast(confirmation);
     },
@@ -62,7 +63,7 @@ export function TimingEditor({ name, day, timing, saveLabel, confirmation, onSav
           hint={understood}
           autoCapitalize="none"
           autoCorrect={false}
-          {...form.field('start')}
+          {...form.textField('start')}
         />
         <Row>
           {NUDGES.map((by) => (
@@ -82,7 +83,12 @@ export function TimingEditor({ name, day, timing, saveLabel, confirmation, onSav
         </Button>
       </Card>
       <Card>
-        <TextField label="Duration in minutes" hint={DURATION_HINT} inputMode="numeric" {...form.field('duration')} />
+        <TextField
+          label="Duration in minutes"
+          hint={DURATION_HINT}
+          inputMode="numeric"
+          {...form.textField('duration')}
+        />
       </Card>
       <DiscardDialog guard={form.guard} />
     </Page>

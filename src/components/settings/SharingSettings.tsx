@@ -34,7 +34,7 @@ export function SharingSettings() {
       <SwitchRow
         label="Include descriptions"
         value={descriptions}
-        onToggle={() => change({ shareIncludeDescriptions: !descriptions })}
+        onValueChange={() => change({ shareIncludeDescriptions: !descriptions })}
       />
       <DiscardDialog guard={guard} />
     </SettingsGroup>

@@ -12,7 +12,7 @@ export function WeatherSettings() {
   const change = useChangeSettings();
   return (
     <SettingsGroup title="Weather">
-      <SwitchRow label="Use my location" value={location.enabled} onToggle={location.toggle} />
+      <SwitchRow label="Use my location" value={location.enabled} onValueChange={location.toggle} />
       {location.needsPermission && location.blocked && (
         <>
           <AppText>Your phone is blocking location for this app. Allow it there first.</AppText>

@@ -4,7 +4,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Emoji } from '@/components/ui/Emoji';
 import { Heading } from '@/components/ui/Heading';
-import { ListItemText } from '@/components/ui/ListItem';
+import { ListItemText } from '@/components/ui/ListItemFrame';
 import type { ActivityFigures } from '@/logic/statistics';
 import { figuresLine } from '@/logic/statisticsWords';
 import { gap } from '@/theme/tokens';

@@ -3,12 +3,12 @@ import { useState } from 'react';
 import { Column } from '@/components/layout/Column';
 import { Page } from '@/components/layout/Page';
 import { MoodFace } from '@/components/mood/MoodFace';
+import { showToast } from '@/components/toast/showToast';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { WeatherCard } from '@/components/weather/WeatherCard';
 import { LEVELS } from '@/data/levels';
 import type { CheckIn } from '@/data/model';
-import { showToast } from '@/hooks/useAnnouncements';
 import { useNavigate } from '@/hooks/useNavigate';
 import { useSuggestions } from '@/hooks/useSuggestions';
 import { addedLine, leftOutLine } from '@/logic/suggestionWords';
@@ -39,7 +39,12 @@ export function SuggestionList({ checkIn }: Props) {
     title: 'Suggestions',
     subtitle: `Feeling ${feeling(level)}`,
     picture: <MoodFace level={level} size={52} />,
-    back: { label: 'Change how I feel', onPress: () => navigate.checkInInstead(level) },
+    back: true as const,
+    link: (
+      <Button variant="text" onPress={() => navigate.checkInInstead(level)}>
+        Change how I feel
+      </Button>
+    ),
   };
 
   if (list.length === 0) {

@@ -4,7 +4,7 @@ import { Row } from '@/components/layout/Row';
 import { AppText } from '@/components/ui/AppText';
 import { CheckboxIcon } from '@/components/ui/CheckboxIcon';
 import { Emoji } from '@/components/ui/Emoji';
-import { ListItemFrame, ListItemButton, ListItemText } from '@/components/ui/ListItem';
+import { ListItemButton, ListItemFrame, ListItemText } from '@/components/ui/ListItemFrame';
 import type { EnergyLevel } from '@/data/model';
 import type { Suggestion } from '@/logic/suggestions';
 import { badgeWords, reasonFor } from '@/logic/suggestionWords';

@@ -1,21 +1,24 @@
+import { useSyncExternalStore } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { sizes } from '@/theme/tokens';
-import { useHeldY } from './lastTap';
+import { useKeepFocus } from '@/hooks/useAnnouncements';
+import { getLastTap, SLIP_DISTANCE, watchTaps } from './lastTap';
 
-/** An unseen band under the finger that takes the second half of a double tap. */
+/** An unseen patch under the finger. It keeps a double tap from text fields too, which no press handler can. */
 export function TapGuard() {
-  const y = useHeldY();
-  if (y === null) return null;
+  const tap = useSyncExternalStore(watchTaps, getLastTap);
+  useKeepFocus(tap);
+  if (!tap?.point || tap.repeats) return null;
   return (
     <View
+      testID="tap-guard"
       collapsable={false}
       onStartShouldSetResponder={() => true}
-      style={[styles.band, { top: y - sizes.target / 2 }]}
+      style={[styles.patch, { left: tap.point.x - SLIP_DISTANCE, top: tap.point.y - SLIP_DISTANCE }]}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  band: { position: 'absolute', left: 0, right: 0, height: sizes.target, zIndex: 1 },
+  patch: { position: 'absolute', width: 2 * SLIP_DISTANCE, height: 2 * SLIP_DISTANCE, zIndex: 1 },
 });

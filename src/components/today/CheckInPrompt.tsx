@@ -5,7 +5,7 @@ import { MoodFace } from '@/components/mood/MoodFace';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { ListItemFrame, ListItemButton, ListItemText } from '@/components/ui/ListItem';
+import { ListItemButton, ListItemFrame, ListItemText } from '@/components/ui/ListItemFrame';
 import { Touchable } from '@/components/ui/Touchable';
 import { LEVEL_ORDER, LEVELS } from '@/data/levels';
 import type { Day } from '@/data/model';

@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { Emoji } from '@/components/ui/Emoji';
 import { Heading } from '@/components/ui/Heading';
 import { Icon } from '@/components/ui/Icon';
-import { ListItemFrame, ListItemButton, ListItemText } from '@/components/ui/ListItem';
+import { ListItemButton, ListItemFrame, ListItemText } from '@/components/ui/ListItemFrame';
 import type { Day } from '@/data/model';
 import { useNavigate } from '@/hooks/useNavigate';
 import { useDayItems } from '@/hooks/useSchedule';

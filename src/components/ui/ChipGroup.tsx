@@ -1,14 +1,22 @@
-import { StyleSheet } from 'react-native';
+import type { Ref } from 'react';
+import { StyleSheet, type HostInstance } from 'react-native';
 
 import { Column } from '@/components/layout/Column';
 import { Row } from '@/components/layout/Row';
-import { borderRadius, sizes, gap, palette } from '@/theme/tokens';
-import { SurfaceContext, AppText } from './AppText';
+import { borderRadius, gap, palette, sizes } from '@/theme/tokens';
+import { AppText, SurfaceContext } from './AppText';
 import { ErrorText } from './ErrorText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
-type Props = { label: string; role: 'radio' | 'checkbox'; checked: boolean; onPress: () => void };
+type Props = {
+  label: string;
+  /** Shown in place of the label. */ shortLabel?: string;
+  disabled?: boolean;
+  role: 'radio' | 'checkbox';
+  checked: boolean;
+  onPress: () => void;
+};
 
 const MARKS = {
   radio: { on: 'checkmark-circle', off: 'ellipse-outline' },
@@ -16,18 +24,19 @@ const MARKS = {
 } as const;
 
 /** A chip. A tick marks the chosen one, so that colour is not the only sign. */
-export function ChoiceChip({ label, role, checked, onPress }: Props) {
+export function ChoiceChip({ label, shortLabel = label, disabled, role, checked, onPress }: Props) {
   return (
     <Touchable
       label={label}
       role={role}
+      disabled={disabled}
       checked={checked}
       onPress={onPress}
       style={[styles.chip, checked && styles.checked]}
     >
       <SurfaceContext value="light">
         <Icon name={MARKS[role][checked ? 'on' : 'off']} size={18} color="accent" />
-        <AppText variant="tag">{label}</AppText>
+        <AppText variant="tag">{shortLabel}</AppText>
       </SurfaceContext>
     </Touchable>
   );
@@ -36,6 +45,7 @@ export function ChoiceChip({ label, role, checked, onPress }: Props) {
 type GroupProps<Value> = {
   label: string;
   hideLabel?: boolean;
+  ref?: Ref<HostInstance>;
   options: readonly Value[];
   labelOf: (option: Value) => string;
   /** One value makes the group a single choice; a list, a multiple one. */
@@ -45,10 +55,10 @@ type GroupProps<Value> = {
 };
 
 export function ChipGroup<Value extends string | number>(props: GroupProps<Value>) {
-  const { label, hideLabel, options, labelOf, chosen, error, onChoose } = props;
+  const { label, hideLabel, ref, options, labelOf, chosen, error, onChoose } = props;
   const many = Array.isArray(chosen);
   return (
-    <Column>
+    <Column ref={ref} collapsable={false}>
       {!hideLabel && <AppText variant="strong">{label}</AppText>}
       <Row role={many ? 'group' : 'radiogroup'} aria-label={label}>
         {options.map((option) => (

@@ -15,7 +15,7 @@ export function Collapsible({ title, label, children }: Props) {
         icon={open ? 'chevron-up' : 'chevron-down'}
         label={label}
         expanded={open}
-        repeats
+
         onPress={() => setOpen(!open)}
         style={styles.button}
       >

@@ -1,43 +1,96 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type TextStyle, type ViewStyle } from 'react-native';
 
-import { borderRadius, sizes, gap, palette } from '@/theme/tokens';
-import { SurfaceContext } from './AppText';
+import { borderRadius, gap, layoutStyles, palette, sizes } from '@/theme/tokens';
+import { AppText, SurfaceContext } from './AppText';
 import { Touchable, type TouchableProps } from './Touchable';
 
-type Props = { ticked?: boolean; style?: StyleProp<ViewStyle>; children: ReactNode };
+type Props = Partial<Omit<TouchableProps, 'children' | 'style'>> & {
+  title: string;
+  titleStyle?: StyleProp<TextStyle>;
+  /** A short note on the title's line. */
+  titleNote?: ReactNode;
+  left?: ReactNode;
+  right?: ReactNode;
+  /** Buttons beside the row. With large text they drop to a line of their own. */
+  actions?: ReactNode;
+  variant?: 'plain' | 'ticked' | 'muted';
+  style?: StyleProp<ViewStyle>;
+  /** The lines under the title. */
+  children?: ReactNode;
+};
 
-/** A white list row that turns pink when ticked. With large text, its side buttons drop to a line of their own. */
-export function ListItemFrame({ ticked, style, children }: Props) {
+/** The row of every list. All of it but its `actions` is one target. */
+export function ListItem(props: Props) {
+  const {
+    title,
+    titleStyle,
+    titleNote,
+    left,
+    right,
+    actions,
+    variant = 'plain',
+    style,
+    children,
+    label = title,
+    onPress,
+    ...touchable
+  } = props;
+  const titleText = (
+    <AppText variant="row" style={titleStyle}>
+      {title}
+    </AppText>
+  );
+  const body = (
+    <>
+      {left}
+      <View style={layoutStyles.fill}>
+        {titleNote ? (
+          <View style={styles.titleLine}>
+            {titleText}
+            {titleNote}
+          </View>
+        ) : (
+          titleText
+        )}
+        {children}
+      </View>
+      {right}
+    </>
+  );
   return (
-    <View style={[styles.strip, ticked && styles.ticked, style]}>
-      <SurfaceContext value="light">{children}</SurfaceContext>
+    <View style={[styles.item, styles[variant], style]}>
+      <SurfaceContext value={variant === 'muted' ? 'dark' : 'light'}>
+        {onPress ? (
+          <Touchable
+            {...touchable}
+            label={label}
+            onPress={onPress}
+            style={[styles.body, Boolean(actions) && styles.beside]}
+          >
+            {body}
+          </Touchable>
+        ) : (
+          <View style={styles.body}>{body}</View>
+        )}
+        {actions && <View style={styles.actions}>{actions}</View>}
+      </SurfaceContext>
     </View>
   );
 }
 
-/** The main, tappable part of a row. */
-export function ListItemButton({ style, ...rest }: TouchableProps) {
-  return <Touchable {...rest} style={[styles.body, style]} />;
-}
-
-/** The column of words in a row. */
-export function ListItemText({ children }: Pick<Props, 'children'>) {
-  return <View style={styles.words}>{children}</View>;
-}
-
 const styles = StyleSheet.create({
-  strip: {
+  item: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'center',
+    alignContent: 'stretch',
     justifyContent: 'flex-end',
-    backgroundColor: palette.card,
-    borderColor: palette.cardBorder,
     borderWidth: sizes.border,
     borderRadius: borderRadius.row,
   },
+  plain: { backgroundColor: palette.card, borderColor: palette.cardBorder },
   ticked: { backgroundColor: palette.ticked, borderColor: palette.tickedBorder },
+  muted: { borderColor: palette.rule },
   body: {
     flexGrow: 1,
     flexBasis: sizes.rowText,
@@ -47,8 +100,17 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: gap.sm,
     paddingHorizontal: gap.md,
-    paddingVertical: gap.xs,
+    paddingVertical: gap.xs + 2,
     borderRadius: borderRadius.row,
   },
-  words: { flex: 1, alignItems: 'stretch' },
+  beside: { paddingRight: 0 },
+  titleLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: gap.sm },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignSelf: 'center',
+    justifyContent: 'flex-end',
+    maxWidth: '100%',
+  },
 });

@@ -3,7 +3,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 
 import { Row } from '@/components/layout/Row';
 import { entryRefusal, lengthOf, tidy } from '@/logic/text';
-import { borderRadius, sizes, gap, textStyles, palette } from '@/theme/tokens';
+import { borderRadius, gap, palette, sizes, textStyles } from '@/theme/tokens';
 import { AppText } from './AppText';
 import { ErrorText } from './ErrorText';
 
@@ -41,6 +41,8 @@ export function TextField({ label, value, onChangeText, hint, error, limit, mult
       </Row>
       <TextInput
         autoComplete="off"
+        keyboardAppearance="dark"
+        disableFullscreenUI
         {...rest}
         {...{ 'aria-invalid': Boolean(shown), 'aria-describedby': shown || hint ? id : undefined }}
         aria-label={label}
@@ -74,6 +76,7 @@ const styles = StyleSheet.create({
     borderColor: palette.accent,
     borderRadius: borderRadius.row,
   },
-  tall: { minHeight: sizes.target * 2, textAlignVertical: 'top' },
+  // Longer text scrolls inside, so that the field fits above the keyboard of a phone on its side.
+  tall: { minHeight: sizes.target * 2, maxHeight: sizes.target * 3, textAlignVertical: 'top' },
   wrong: { borderColor: palette.danger },
 });

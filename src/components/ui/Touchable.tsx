@@ -1,9 +1,8 @@
-import { createContext, use, useRef, useState, type ReactNode } from 'react';
+import { createContext, use, useState, type ReactNode } from 'react';
 import { Platform, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
-import { HOLD_MS, holdTapsAt } from '@/components/tapGuard/lastTap';
-import { movedOn } from '@/hooks/useAnnouncements';
+import { useGuardedPress } from '@/components/tapGuard/useGuardedPress';
 import { sizes } from '@/theme/tokens';
 
 export type TouchableProps = {
@@ -11,11 +10,12 @@ export type TouchableProps = {
   label: string;
   role?: 'button' | 'link' | 'checkbox' | 'radio' | 'switch' | 'tab';
   checked?: boolean;
+  selected?: boolean;
   expanded?: boolean;
   disabled?: boolean;
   /** Disabled but not dimmed, for a row that still has to be read. */
   locked?: boolean;
-  /** For a button that is meant to be tapped again and again. */
+  /** For a stepper or an arrow, which is meant to be tapped again and again. */
   repeats?: boolean;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
@@ -28,42 +28,31 @@ export const SwipingContext = createContext(false);
 
 /** The base of every control: named, thumb-sized, and deaf to the second half of a double tap. */
 export function Touchable(props: TouchableProps) {
-  const { onPress, label, role = 'button', checked, expanded, locked, repeats, style, children } = props;
+  const { onPress, label, role = 'button', checked, selected, expanded, locked, repeats, style, children } = props;
   const disabled = props.disabled ?? locked;
   const swiping = use(SwipingContext);
   const [pressed, setPressed] = useState(false);
-  const resting = useRef(false);
+  const press = useGuardedPress(onPress, repeats);
   const acts = role === 'button' || role === 'link';
-
-  function press(y: number | undefined) {
-    if (swiping) return;
-    if (acts && !repeats) {
-      if (resting.current) return;
-      resting.current = true;
-      setTimeout(() => (resting.current = false), HOLD_MS);
-      // A key press has no position.
-      if (y) holdTapsAt(y);
-    }
-    movedOn();
-    onPress();
-  }
 
   // The web build gives Space to buttons alone.
   function onKeyDown(event: KeyPress) {
     if (event.key !== ' ' || disabled) return;
     event.preventDefault();
-    if (!event.repeat) onPress();
+    if (!event.repeat) press();
   }
 
   return (
     <TouchableRipple
       role={role}
       aria-label={label}
-      aria-checked={role === 'tab' ? undefined : checked}
-      aria-selected={role === 'tab' ? checked : undefined}
+      aria-checked={checked}
+      aria-selected={selected}
       aria-expanded={expanded}
       disabled={disabled}
-      onPress={(event) => press(event?.nativeEvent?.pageY)}
+      rippleColor="transparent"
+      underlayColor="transparent"
+      onPress={(event) => swiping || press(event)}
       onPressIn={() => setPressed(true)}
       onPressOut={() => setPressed(false)}
       {...(Platform.OS === 'web' && !acts ? ({ onKeyDown } as object) : null)}

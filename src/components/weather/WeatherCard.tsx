@@ -3,14 +3,14 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Emoji } from '@/components/ui/Emoji';
 import { Icon } from '@/components/ui/Icon';
-import { ListItemFrame, ListItemButton, ListItemText } from '@/components/ui/ListItem';
+import { ListItemButton, ListItemFrame, ListItemText } from '@/components/ui/ListItemFrame';
 import { useToday } from '@/hooks/useClock';
 import { useNavigate } from '@/hooks/useNavigate';
 import { useSetting } from '@/hooks/useSettings';
 import { useForecast, useWeatherAccess } from '@/hooks/useWeather';
 import { describeSky, outdoorVerdict, temperature, updatedLine } from '@/logic/weatherWords';
 import { joined } from '@/logic/words';
-import { borderRadius, sizes, gap } from '@/theme/tokens';
+import { borderRadius, gap, scaledSize } from '@/theme/tokens';
 
 type Props = { compact?: boolean };
 
@@ -67,5 +67,5 @@ export function WeatherCard({ compact }: Props) {
 
 const styles = StyleSheet.create({
   bubble: { borderRadius: borderRadius.card },
-  full: { minHeight: sizes.weatherCard, gap: gap.md },
+  full: { minHeight: scaledSize(76), gap: gap.md },
 });

@@ -1,0 +1,5 @@
+import { useKeyboardState } from 'react-native-keyboard-controller';
+
+export { KeyboardAvoidingView, KeyboardAwareScrollView, KeyboardProvider } from 'react-native-keyboard-controller';
+
+export const useKeyboardVisible = () => useKeyboardState(({ isVisible }) => isVisible);
