@@ -1,4 +1,4 @@
-import { cacheTimes, FORECAST_HOURS, HOUR_MS } from '@/logic/weather';
+import { cacheTimes, HOUR_MS, HOURS_KEPT } from '@/logic/forecast';
 import { now } from '@/services/clock';
 import type { WeatherSource } from '@/services/weatherSource';
 
@@ -22,9 +22,10 @@ const weatherStandIn = (kind: string): WeatherSource => ({
     if (!current) throw new Error('The sample weather is set to fail.');
     if (kind === 'delay') await new Promise((resolve) => setTimeout(resolve, DELAY_MS));
     const fetchedAt = now();
-    const hourly = Array.from({ length: FORECAST_HOURS }, (_, index) => ({
+    const hourly = Array.from({ length: HOURS_KEPT }, (_, index) => ({
       time: new Date((Math.floor(fetchedAt / HOUR_MS) + index) * HOUR_MS).toISOString(),
       tempC: current.tempC,
+      windMs: current.windMs,
       symbol: current.symbol,
       precipMm: current.precipNextHourMm,
     }));

@@ -1,6 +1,12 @@
 const { mkdir, writeFile } = require('node:fs/promises');
 const path = require('node:path');
-const { AndroidConfig, withAndroidManifest, withDangerousMod, withGradleProperties } = require('expo/config-plugins');
+const {
+  AndroidConfig,
+  withAndroidManifest,
+  withAppDelegate,
+  withDangerousMod,
+  withGradleProperties,
+} = require('expo/config-plugins');
 
 // AsyncStorage's own 6 MiB is full after about five years.
 const DATABASE_MB = '256';
@@ -45,4 +51,19 @@ function withLargerDatabase(config) {
   });
 }
 
-module.exports = (config) => withLargerDatabase(withRulesInManifest(withRulesFile(config)));
+const LAUNCH = /didFinishLaunchingWithOptions[^{]*\{\n/;
+const NO_REQUEST_CACHE = `    URLCache.shared.removeAllCachedResponses()
+    URLCache.shared = URLCache(memoryCapacity: 0, diskCapacity: 0)
+`;
+
+// iOS would keep each forecast's address, and so its coordinates, on disk.
+function withoutRequestCache(config) {
+  return withAppDelegate(config, (mod) => {
+    const { contents } = mod.modResults;
+    if (!LAUNCH.test(contents)) throw new Error('The AppDelegate has no didFinishLaunchingWithOptions.');
+    mod.modResults.contents = contents.replace(NO_REQUEST_CACHE, '').replace(LAUNCH, `$&${NO_REQUEST_CACHE}`);
+    return mod;
+  });
+}
+
+module.exports = (config) => withoutRequestCache(withLargerDatabase(withRulesInManifest(withRulesFile(config))));

@@ -17,4 +17,7 @@ export const FIRST_LAUNCH: PlannerData = {
     onboardingDone: false,
   },
   weather: null,
+  repeats: [],
+  device: { lastCopyAt: null, forecastRefusedAt: null, dismissedDamage: [] },
+  setAside: {},
 };

@@ -1,11 +1,9 @@
-import { useMemo } from 'react';
-
-import { showToast } from '@/components/toast/showToast';
 import type { Activity, ActivityDetails } from '@/data/model';
-import { upcomingItems } from '@/logic/schedule';
+import { deleteQuestion } from '@/logic/repeatWords';
 import { addActivities, addStarters, changeActivity, deleteActivity } from '@/storage/actions/library';
 import { selectActivities, selectActivity } from '@/storage/selectors';
 import { activitiesReordered } from '@/storage/slices/activities';
+import { undoable } from '@/storage/undo';
 import { useToday } from './useClock';
 import { useAppDispatch, useAppSelector } from './useStore';
 
@@ -13,36 +11,35 @@ export const useActivities = () => useAppSelector(selectActivities);
 
 /** The activities that are not archived, in the person's order. */
 export function useActiveActivities() {
-  const activities = useActivities();
-  return useMemo(() => activities.filter(({ archived }) => !archived), [activities]);
+  return useActivities().filter(({ archived }) => !archived);
 }
 
 export const useActivity = (id: string) => useAppSelector((state) => selectActivity(state, id));
 
-export function useUpcomingItems(activityId: string) {
-  const items = useAppSelector((state) => state.items);
-  return upcomingItems(items, activityId, useToday());
+/** What deleting an activity would do to the days ahead, in words. */
+export function useDeleteQuestion(activityId: string) {
+  const today = useToday();
+  return useAppSelector((state) => deleteQuestion(state, activityId, today));
 }
 
 export function useLibraryActions() {
   const dispatch = useAppDispatch();
-  return useMemo(
-    () => ({
-      add: (details: ActivityDetails) => dispatch(addActivities([details])),
-      addStarters: () => dispatch(addStarters()),
-      change: (...change: Parameters<typeof changeActivity>) => dispatch(changeActivity(...change)),
-      remove: (id: string) => dispatch(deleteActivity(id)),
-      reorder: (ids: string[]) => dispatch(activitiesReordered(ids)),
-    }),
-    [dispatch],
-  );
+  return {
+    add: (details: ActivityDetails) => dispatch(addActivities([details])),
+    addStarters: () => dispatch(addStarters()),
+    change: (...change: Parameters<typeof changeActivity>) => dispatch(changeActivity(...change)),
+    remove: (id: string) => dispatch(deleteActivity(id)),
+    reorder: (ids: string[]) => dispatch(activitiesReordered(ids)),
+  };
 }
 
-/** Archives an activity, or restores an archived one, and says so. */
-export function useArchiving() {
-  const { change } = useLibraryActions();
-  return ({ id, name, archived }: Activity) => {
-    change(id, { archived: !archived });
-    showToast(archived ? `${name} restored` : `${name} moved to Archived`);
-  };
+/** Archives an activity, or restores an archived one, with Undo. */
+export function useToggleArchived() {
+  const dispatch = useAppDispatch();
+  return ({ id, name, archived }: Activity) =>
+    dispatch(
+      undoable(`${name} ${archived ? 'restored' : 'archived'}`, () =>
+        dispatch(changeActivity(id, { archived: !archived })),
+      ),
+    );
 }

@@ -1,42 +1,77 @@
 import { useEffect, useRef, useState } from 'react';
 
+import type { PlannerData } from '@/data/model';
+import { removeTemporaryFiles } from '@/services/files';
 import { becomeSoleWriter } from '@/services/soleWriter';
-import { load, NewerFormat } from '@/storage/persistence/load';
+import { UnreadRows } from '@/storage/persistence/keys';
+import { load } from '@/storage/persistence/load';
+import { NewerFormat } from '@/storage/persistence/migrations';
+import type { OnProgress } from '@/storage/persistence/progress';
+import { rowTitles } from '@/storage/persistence/rows';
 import { startSession, type Session } from '@/storage/session';
 
-export type LoadError = 'slow' | 'failed' | 'eraseFailed' | 'newer' | 'elsewhere' | 'insecure';
+export type LoadStatus =
+  'slow' | 'failed' | 'unread' | 'eraseFailed' | 'restoring' | 'restoreFailed' | 'newer' | 'elsewhere' | 'insecure';
 
 const SLOW_MS = 5000;
 
+/** What one attempt at opening is to do. A new object starts a new attempt. */
+interface Attempt {
+  erase?: boolean;
+  unread?: string[];
+  skipUnread?: boolean;
+}
+
+interface Result {
+  session?: Session;
+  restored?: boolean;
+  status?: LoadStatus;
+  unread?: string[];
+}
+
+function failureOf(error: unknown, { erase }: Attempt, restored: boolean): Result {
+  if (error instanceof NewerFormat) return { status: 'newer' };
+  if (erase) return { status: 'eraseFailed' };
+  if (error instanceof UnreadRows) return { status: 'unread', unread: error.keys };
+  return { status: restored ? 'restoreFailed' : 'failed' };
+}
+
 /** Opens the stored data. Until that succeeds there is no session, and so no way to write. */
 export function useLoadSession() {
-  const [attempt, setAttempt] = useState(0);
-  const erasing = useRef(false);
+  const [attempt, setAttempt] = useState<Attempt>({});
   const closing = useRef<Promise<void>>(undefined);
-  const [result, setResult] = useState<{ session?: Session; loadError?: LoadError }>({});
+  const [result, setResult] = useState<Result>({});
 
   useEffect(() => {
     let abandoned = false;
+    let restored = false;
     let session: Session | undefined;
     let slowTimer: ReturnType<typeof setTimeout> | undefined;
-    const report = (loadError: LoadError) => abandoned || setResult({ loadError });
+    const report = (status: LoadStatus) => abandoned || setResult({ status });
     const checkpoint = () => {
       if (abandoned) throw new Error('A newer attempt has taken over.');
     };
+
+    function onRestoring() {
+      restored = true;
+      clearTimeout(slowTimer);
+      report('restoring');
+    }
 
     async function open() {
       await becomeSoleWriter(report);
       slowTimer = setTimeout(report, SLOW_MS, 'slow');
       await closing.current;
-      const loaded = await load(checkpoint, erasing.current);
+      // A file that will not go keeps a clearing from being called finished, but never keeps the app closed.
+      await removeTemporaryFiles().catch((error: unknown) => attempt.erase && Promise.reject(error));
+      const loaded = await load({ ...attempt, checkpoint, onRestoring });
       checkpoint();
-      erasing.current = false;
       session = await startSession(loaded);
-      setResult({ session });
+      setResult({ session, restored });
     }
 
     open()
-      .catch((error) => report(error instanceof NewerFormat ? 'newer' : erasing.current ? 'eraseFailed' : 'failed'))
+      .catch((error: unknown) => abandoned || setResult(failureOf(error, attempt, restored)))
       .finally(() => clearTimeout(slowTimer));
 
     return () => {
@@ -46,17 +81,27 @@ export function useLoadSession() {
     };
   }, [attempt]);
 
+  function reopen(next: Attempt) {
+    setResult({});
+    setAttempt(next);
+  }
+
+  const { session, restored, status, unread = attempt.unread } = result;
   return {
-    ...result,
-    tryAgain() {
-      setResult({});
-      setAttempt((count) => count + 1);
-    },
+    session,
+    restored,
+    status,
+    unreadTitles: rowTitles(unread ?? []),
+    tryAgain: () => reopen({ ...attempt, unread, skipUnread: false }),
+    openWithoutUnread: () => reopen({ unread, skipUnread: true }),
     async eraseAll() {
       setResult({});
-      await result.session?.closeForErasing();
-      erasing.current = true;
-      setAttempt((count) => count + 1);
+      await session?.closeForErasing();
+      reopen({ erase: true });
+    },
+    async restore(data: PlannerData, onProgress: OnProgress) {
+      await session?.closeForRestoring(data, onProgress);
+      reopen({});
     },
   };
 }

@@ -1,25 +1,37 @@
-import { useMemo } from 'react';
-
-import type { Activity, Day, ScheduleItem, Timing } from '@/data/model';
-import { addItems, rate, retime, setStatus } from '@/storage/actions/plan';
+import type { Day, ScheduleItem, Timing } from '@/data/model';
+import { isDay } from '@/logic/days';
+import type { Scope } from '@/logic/planChanges';
+import { changeItem, planActivity, reorderDay, replanFrom, setStatus, takeOffPlan } from '@/storage/actions/plan';
 import { selectDayItems } from '@/storage/selectors';
-import { itemRemoved, itemsReordered } from '@/storage/slices/items';
-import { useAppSelector, useAppDispatch } from './useStore';
+import { useToday } from './useClock';
+import { useAppDispatch, useAppSelector } from './useStore';
+import { useChangeView, useViewState } from './useViewState';
 
 export const useDayItems = (day: Day) => useAppSelector((state) => selectDayItems(state, day));
 
+export const useRepeats = () => useAppSelector((state) => state.repeats);
+
 export function useScheduleActions() {
   const dispatch = useAppDispatch();
-  return useMemo(
-    () => ({
-      add: (day: Day, activity: Activity, timing: Timing) =>
-        dispatch(addItems(day, [{ activity, ...timing }], 'manual')),
-      setStatus: (item: ScheduleItem, status: ScheduleItem['status']) => dispatch(setStatus(item, status)),
-      rate: (item: ScheduleItem, rating: number) => dispatch(rate(item, rating)),
-      retime: (item: ScheduleItem, timing: Timing) => void dispatch(retime(item, timing)),
-      remove: (item: ScheduleItem) => dispatch(itemRemoved(item)),
-      reorder: (date: Day, ids: string[]) => dispatch(itemsReordered({ date, ids })),
-    }),
-    [dispatch],
-  );
+  return {
+    add: (...plan: Parameters<typeof planActivity>) => dispatch(planActivity(...plan)),
+    setStatus: (item: ScheduleItem, status: ScheduleItem['status']) => dispatch(setStatus(item, status)),
+    rate: (item: ScheduleItem, rating: number | null) => dispatch(changeItem(item, { rating })),
+    retime: (item: ScheduleItem, timing: Timing) => void dispatch(changeItem(item, timing)),
+    replanFrom: (...plan: Parameters<typeof replanFrom>) => dispatch(replanFrom(...plan)),
+    remove: (item: ScheduleItem, scope: Scope = 'day') => dispatch(takeOffPlan(item, scope)),
+    reorder: (date: Day, ids: string[]) => dispatch(reorderDay(date, ids)),
+  };
+}
+
+/** The day that the Schedule shows. On a new day that is the new today, whichever it was before. */
+export function useScheduleDay() {
+  const today = useToday();
+  const chosen = useViewState('scheduleDay');
+  const changeView = useChangeView();
+  return {
+    today,
+    day: chosen?.chosenOn === today ? chosen.day : today,
+    showDay: (day: Day) => isDay(day) && changeView({ scheduleDay: { day, chosenOn: today } }),
+  };
 }

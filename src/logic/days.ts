@@ -1,5 +1,6 @@
 import { addDays } from 'date-fns/addDays';
 import { format } from 'date-fns/format';
+import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import { isValid } from 'date-fns/isValid';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
@@ -8,10 +9,27 @@ import type { ByMonth, Day } from '@/data/model';
 
 const DAY_FORM = /^\d{4}-\d\d-\d\d$/;
 
-/** The local calendar day of an instant. */
-export const dayOf = (instant: Date | number): Day => lightFormat(instant, 'yyyy-MM-dd');
+/** What the calendar and the clock on the wall say. */
+export interface WallTime {
+  day: Day;
+  time: string;
+}
+
+/** Reads an instant in the device's time zone. */
+export type LocalTime = (instant: number) => WallTime;
+
+const dayOf = (date: Date | number): Day => lightFormat(date, 'yyyy-MM-dd');
+
+/** The wall time that a `Date` shows. */
+export const wallTimeOf = (date: Date | number): WallTime => ({ day: dayOf(date), time: lightFormat(date, 'HH:mm') });
 
 export const monthOf = (day: Day) => day.slice(0, 7);
+
+export const daysOfMonth = (month: string): Day[] =>
+  Array.from(
+    { length: getDaysInMonth(parseISO(month)) },
+    (_, index) => `${month}-${String(index + 1).padStart(2, '0')}`,
+  );
 
 export const shiftDay = (day: Day, by: number): Day => dayOf(addDays(parseISO(day), by));
 
@@ -32,8 +50,7 @@ export const longDay = formatter('EEEE d MMMM');
 export const dayAndMonth = formatter('d MMM');
 export const monthAndYear = formatter('MMMM yyyy');
 
-/** HH:mm in the device's time zone. */
-export const timeOf = (instant: Date | number) => lightFormat(instant, 'HH:mm');
+export const dateAndTime = ({ day, time }: WallTime) => `${shortDay(day)} ${day.slice(0, 4)}, ${time}`;
 
 /** "Today, Thu 14 Jan" for the nearest three days, and "Saturday 16 January" for the rest, with any other year named. */
 export function dayTitle(day: Day, today: Day): string {

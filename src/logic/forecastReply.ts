@@ -1,5 +1,5 @@
 import type { HourlyForecast, WeatherCache } from '@/data/model';
-import { FORECAST_HOURS, HOUR_MS, rainInNextHour } from './weather';
+import { conditionsAt, HOURS_KEPT } from './forecast';
 
 // Any key can be absent and any value of the wrong type.
 interface Entry {
@@ -15,12 +15,12 @@ const startOf = (entry: Entry | null) => (typeof entry?.time === 'string' ? Date
 function readHour(entry: Entry | null): HourlyForecast | null {
   const start = startOf(entry);
   const tempC = entry?.data?.instant?.details?.air_temperature;
+  const windMs = entry?.data?.instant?.details?.wind_speed;
   const symbol = entry?.data?.next_1_hours?.summary?.symbol_code;
   const precipMm = entry?.data?.next_1_hours?.details?.precipitation_amount;
-  if (Number.isNaN(start) || typeof tempC !== 'number' || typeof symbol !== 'string' || typeof precipMm !== 'number') {
-    return null;
-  }
-  return { time: new Date(start).toISOString(), tempC, symbol, precipMm };
+  if (Number.isNaN(start) || typeof symbol !== 'string') return null;
+  if (typeof tempC !== 'number' || typeof windMs !== 'number' || typeof precipMm !== 'number') return null;
+  return { time: new Date(start).toISOString(), tempC, windMs, symbol, precipMm };
 }
 
 /** Reads a MET Norway Locationforecast reply. Null when it does not fully describe the coming hour. */
@@ -33,14 +33,8 @@ export function readForecastReply(reply: unknown, now: number): Pick<WeatherCach
     0,
     entries.findLastIndex((entry) => startOf(entry) <= now),
   );
-  const entry = entries[index] ?? null;
-  const hour = readHour(entry);
-  const windMs = entry?.data?.instant?.details?.wind_speed;
-  const age = now - startOf(entry);
-  if (!hour || typeof windMs !== 'number' || age > HOUR_MS || age <= -HOUR_MS) return null;
-
-  const hourly = entries.slice(index, index + FORECAST_HOURS).flatMap((next) => readHour(next) ?? []);
-  const precipNextHourMm = rainInNextHour(hourly, now);
-  if (precipNextHourMm === null) return null;
-  return { current: { tempC: hour.tempC, windMs, symbol: hour.symbol, precipNextHourMm }, hourly };
+  if (!readHour(entries[index] ?? null)) return null;
+  const hourly = entries.slice(index, index + HOURS_KEPT).flatMap((entry) => readHour(entry) ?? []);
+  const current = conditionsAt(hourly, now);
+  return current && { current, hourly };
 }

@@ -6,7 +6,7 @@ interface Ordered {
 // The id settles equal places, so that the order of the input never matters.
 export const bySortOrder = (a: Ordered, b: Ordered) => a.sortOrder - b.sortOrder || (a.id < b.id ? -1 : 1);
 
-export const nextSortOrder = (records: readonly Ordered[]) =>
+export const nextSortOrder = (records: readonly Pick<Ordered, 'sortOrder'>[]) =>
   records.reduce((next, { sortOrder }) => Math.max(next, sortOrder + 1), 0);
 
 /** Puts the named records in the given order, within the places they already hold. */

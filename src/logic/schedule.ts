@@ -1,11 +1,8 @@
-import type { ByMonth, Day, ScheduleItem } from '@/data/model';
-import { recordsBetween, shiftDay } from './days';
+import type { ScheduleItem, Timing } from '@/data/model';
 import { bySortOrder } from './order';
 import { minutesOf, timeAt } from './times';
-import { counted } from './words';
 
 export const ANYTIME = 'Anytime';
-const LAST_DAY = '9999-12-31';
 
 const startOrLast = ({ startTime }: ScheduleItem) =>
   startTime === null ? Number.MAX_SAFE_INTEGER : minutesOf(startTime);
@@ -38,7 +35,7 @@ export function overlappingIds(items: readonly ScheduleItem[]): Set<string> {
 }
 
 /** "09:00 to 09:20", "09:00" or "Anytime". An end past midnight shows as 23:59. */
-export function timeSpan({ startTime, durationMin }: ScheduleItem): string {
+export function timeSpan({ startTime, durationMin }: Timing): string {
   if (startTime === null) return ANYTIME;
   return durationMin === null ? startTime : `${startTime} to ${timeAt(minutesOf(startTime) + durationMin)}`;
 }
@@ -51,17 +48,4 @@ export function dayProgress(ordered: readonly ScheduleItem[]) {
     skipped: withStatus('skipped').length,
     next: withStatus('planned').slice(0, 3),
   };
-}
-
-/** An activity's planned items on `first` and later. */
-export const plannedFrom = (items: ByMonth<ScheduleItem>, activityId: string, first: Day) =>
-  recordsBetween(items, first, LAST_DAY).filter((item) => item.activityId === activityId && item.status === 'planned');
-
-/** The items that go when an activity is deleted. */
-export const upcomingItems = (items: ByMonth<ScheduleItem>, activityId: string, today: Day) =>
-  plannedFrom(items, activityId, shiftDay(today, 1));
-
-export function deleteQuestion(upcoming: readonly ScheduleItem[]): string {
-  const days = new Set(upcoming.map(({ date }) => date)).size;
-  return days > 0 ? `Remove from ${counted(days, 'upcoming day')}?` : 'It is not planned on any upcoming day.';
 }

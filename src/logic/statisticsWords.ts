@@ -1,9 +1,8 @@
 import { LEVEL_ORDER, LEVELS } from '@/data/levels';
+import { WEEKDAYS } from '@/data/weekdays';
 import { shortDay } from './days';
 import { percentOf, type ActivityFigures, type Completion, type MoodDay } from './statistics';
 import { counted, feeling, joined } from './words';
-
-export const WEEKDAYS = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'];
 
 export const levelTotals = (days: readonly MoodDay[]) =>
   LEVEL_ORDER.map((level) => ({ level, count: days.reduce((sum, { counts }) => sum + counts[level], 0) }));

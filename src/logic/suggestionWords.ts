@@ -1,8 +1,13 @@
 import { LEVELS } from '@/data/levels';
-import type { Activity, EnergyLevel } from '@/data/model';
-import { POINTS, RATING_DAYS, type Suggestion } from './suggestions';
-import { twoDecimals, type WeatherCause } from './weather';
-import { capitalized, counted, feeling, joined, listed, spokenMinutes } from './words';
+import type { Activity, EnergyLevel, ScheduleItem } from '@/data/model';
+import { dayAndMonth } from './days';
+import { rounded } from './numbers';
+import type { Outlook } from './outlook';
+import { isSuggested, POINTS, RATING_DAYS, type Suggestion } from './suggestions';
+import type { SwapOption } from './swap';
+import type { WeatherCause } from './weather';
+import { betterWords } from './weatherWords';
+import { counted, feeling, joined, listed, spokenMinutes } from './words';
 
 const TODAY_REASONS = {
   planned: "Already on today's plan",
@@ -11,15 +16,18 @@ const TODAY_REASONS = {
 };
 const GOOD_RATING = 4;
 
-const stars = (average: number) => String(Math.round(average * 10) / 10);
-
-export const points = (value: number) => `${value < 0 ? '−' : ''}${Math.abs(twoDecimals(value))}`;
+export const points = (value: number) => `${value < 0 ? '−' : ''}${Math.abs(rounded(value, 2))}`;
 
 /** The one thing most worth knowing about why a row is here. */
-export function reasonFor({ parts, averageRating, todayStatus }: Suggestion, level: EnergyLevel): string {
+export function reasonFor({ parts, averageRating, todayStatus, lastPlanned }: SwapOption, level: EnergyLevel): string {
   if (todayStatus) return TODAY_REASONS[todayStatus];
+  if (lastPlanned)
+    return lastPlanned === 'never'
+      ? 'Not tried yet'
+      : `Last planned ${dayAndMonth(lastPlanned)} ${lastPlanned.slice(0, 4)}`;
   if (parts.favorite > 0 && (averageRating ?? 0) < GOOD_RATING) return 'A favorite';
-  if (averageRating !== null && averageRating > POINTS.unratedStars) return `You rated this ${stars(averageRating)}`;
+  if (averageRating !== null && averageRating > POINTS.unratedStars)
+    return `You rated this ${rounded(averageRating, 1)}`;
   return level === 'low' ? 'Suits low energy' : `Suits feeling ${feeling(level)}`;
 }
 
@@ -44,30 +52,31 @@ export function capLine(level: EnergyLevel): string {
   return `${label} shows up to ${cap} activities${length}. The highest score comes first. Equal scores follow your Library's order.`;
 }
 
-/** An outdoor row's badge. `causes` is null when there is no fresh forecast. */
-export function badgeWords(causes: readonly WeatherCause[] | null): string {
-  if (!causes) return 'weather unknown';
-  return causes.length > 0 ? capitalized(listed(causes)) : 'Fine outside';
-}
-
-export function leftOutLine(activities: readonly Activity[], causes: readonly WeatherCause[]): string | null {
-  if (activities.length === 0) return null;
+export function leftOutLine(activities: readonly Activity[], outlook: Outlook | null): string | null {
+  if (activities.length === 0 || !outlook?.causes.length) return null;
   const names = listed(activities.map(({ name }) => name));
-  return `${names} ${activities.length === 1 ? 'is' : 'are'} left out because of ${listed(causes)}`;
+  const line = `${names} ${activities.length === 1 ? 'is' : 'are'} left out because of ${listed(outlook.causes)}`;
+  return joined([line, betterWords(outlook)], '. ');
 }
 
-export function tickedLine(ticked: readonly Suggestion[]): string {
-  if (ticked.length === 0) return 'Tick one to add it, or Skip';
-  const minutes = ticked.reduce((sum, { activity }) => sum + (activity.durationMin ?? 0), 0);
-  const partial = ticked.some(({ activity }) => activity.durationMin === null);
+function totalLine(things: readonly { durationMin: number | null }[], what: string): string {
+  const minutes = things.reduce((sum, { durationMin }) => sum + (durationMin ?? 0), 0);
+  const partial = things.some(({ durationMin }) => durationMin === null);
   return joined([
-    `${ticked.length} ticked`,
+    `${things.length} ${what}`,
     minutes > 0 && `${partial ? 'at least' : 'about'} ${spokenMinutes(minutes)}`,
   ]);
 }
 
-export const addedLine = (added: number) =>
-  added > 0 ? `${counted(added, 'activity', 'activities')} added to today` : "Already on today's plan";
+export const tickedLine = (ticked: readonly { durationMin: number | null }[]) =>
+  ticked.length > 0 ? totalLine(ticked, 'ticked') : 'Nothing to add';
+
+export function plannedLine(dayItems: readonly ScheduleItem[]): string {
+  const planned = dayItems.filter(({ status }) => status === 'planned');
+  return planned.length > 0 ? totalLine(planned, 'already planned') : 'Nothing else is waiting today';
+}
+
+export const addedLine = (added: number) => `${counted(added, 'activity', 'activities')} added to today`;
 
 /** Why the list is empty. */
 export function noSuggestionsLine(activities: readonly Activity[], level: EnergyLevel): string {
@@ -75,8 +84,9 @@ export function noSuggestionsLine(activities: readonly Activity[], level: Energy
   const { label, maxMinutes } = LEVELS[level];
   const marked = activities.filter(({ energyLevels }) => energyLevels.includes(level));
   if (marked.length === 0) return `None of your activities is marked “${label}” yet`;
-  const archived = marked.filter((activity) => activity.archived).length;
-  const tooLong = `over ${maxMinutes} minutes`;
-  const cause = archived === marked.length ? 'archived' : archived > 0 ? `archived or ${tooLong}` : tooLong;
-  return `Your “${label}” activities are all ${cause}`;
+  const causes = marked.map((activity) => {
+    if (activity.archived) return 'archived';
+    return isSuggested(activity) ? `over ${maxMinutes} minutes` : 'switched off';
+  });
+  return `Your “${label}” activities are all ${[...new Set(causes)].sort().join(' or ')}`;
 }

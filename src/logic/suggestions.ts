@@ -29,33 +29,38 @@ export interface Suggestion {
 interface History {
   stars: number;
   ratings: number;
-  todayStatus: Suggestion['todayStatus'];
 }
 
-// With several items today, one still planned matters most: it must not be added twice.
+const NO_HISTORY: History = { stars: 0, ratings: 0 };
 const STATUS_WEIGHT = { skipped: 1, done: 2, planned: 3 };
-const NO_HISTORY: History = { stars: 0, ratings: 0, todayStatus: null };
+
+/** An activity's item on a day. Of several, one still planned matters most, and then one that is done. */
+export const itemOnPlan = (dayItems: readonly ScheduleItem[], activityId: string): ScheduleItem | undefined =>
+  dayItems
+    .filter((item) => item.activityId === activityId)
+    .sort((a, b) => STATUS_WEIGHT[b.status] - STATUS_WEIGHT[a.status])[0];
+
+/** True when adding the item's activity would put it on the day twice, and the person has not asked for that. */
+export const isSettled = (item: ScheduleItem | undefined, again: readonly string[]) =>
+  item?.status === 'planned' || (item?.status === 'done' && !again.includes(item.activityId));
 
 function recentHistory(items: readonly ScheduleItem[], today: Day): Map<string, History> {
   const first = rangeStart(today, RATING_DAYS);
   const histories = new Map<string, History>();
   for (const item of items) {
-    if (item.date < first || item.date > today) continue;
-    let history = histories.get(item.activityId);
-    if (!history) histories.set(item.activityId, (history = { ...NO_HISTORY }));
-    if (item.rating !== null) {
-      history.stars += item.rating;
-      history.ratings += 1;
-    }
-    const { todayStatus } = history;
-    if (item.date === today && (!todayStatus || STATUS_WEIGHT[item.status] > STATUS_WEIGHT[todayStatus])) {
-      history.todayStatus = item.status;
-    }
+    if (item.rating === null || item.date < first || item.date > today) continue;
+    const { stars, ratings } = histories.get(item.activityId) ?? NO_HISTORY;
+    histories.set(item.activityId, { stars: stars + item.rating, ratings: ratings + 1 });
   }
   return histories;
 }
 
-function scored(activity: Activity, { stars, ratings, todayStatus }: History, badWeather: boolean): Suggestion {
+function scored(
+  activity: Activity,
+  { stars, ratings }: History,
+  todayStatus: Suggestion['todayStatus'],
+  badWeather: boolean,
+): Suggestion {
   const averageRating = ratings > 0 ? stars / ratings : null;
   const parts = {
     favorite: activity.favorite ? POINTS.favorite : 0,
@@ -72,27 +77,33 @@ function scored(activity: Activity, { stars, ratings, todayStatus }: History, ba
 export const isTooLong = (durationMin: number | null, level: EnergyLevel) =>
   durationMin !== null && durationMin > LEVELS[level].maxMinutes;
 
-const suits = (activity: Activity, level: EnergyLevel) =>
-  !activity.archived && activity.energyLevels.includes(level) && !isTooLong(activity.durationMin, level);
+export const isSuggested = ({ suggest }: Pick<Activity, 'suggest'>) => suggest !== false;
 
-/** The activities that suit the level, best first, cut to the level's cap. */
-export function suggestActivities({ activities, items, level, today, weather }: SuggestionInput): Suggestion[] {
+export const suitsLevel = (activity: Pick<Activity, 'energyLevels' | 'durationMin'>, level: EnergyLevel) =>
+  activity.energyLevels.includes(level) && !isTooLong(activity.durationMin, level);
+
+/** Every activity that can be suggested for the level, best first. */
+export function rankActivities({ activities, items, level, today, weather }: SuggestionInput): Suggestion[] {
   const histories = recentHistory(items, today);
+  const todayItems = items.filter(({ date }) => date === today);
   const badWeather = weather !== null && weatherCauses(weather).length > 0;
   return activities
-    .filter((activity) => suits(activity, level))
-    .map((activity) => scored(activity, histories.get(activity.id) ?? NO_HISTORY, badWeather))
-    .sort((a, b) => b.score - a.score || bySortOrder(a.activity, b.activity))
-    .slice(0, LEVELS[level].cap);
+    .filter((activity) => !activity.archived && isSuggested(activity) && suitsLevel(activity, level))
+    .map((activity) => {
+      const todayStatus = itemOnPlan(todayItems, activity.id)?.status ?? null;
+      return scored(activity, histories.get(activity.id) ?? NO_HISTORY, todayStatus, badWeather);
+    })
+    .sort((a, b) => b.score - a.score || bySortOrder(a.activity, b.activity));
 }
 
-export const isSameList = (a: readonly Suggestion[], b: readonly Suggestion[]) =>
-  a.length === b.length && a.every(({ activity }, index) => activity.id === b[index]?.activity.id);
+/** The activities that suit the level, best first, cut to the level's cap. */
+export const suggestActivities = (input: SuggestionInput) => rankActivities(input).slice(0, LEVELS[input.level].cap);
 
-/** The activities that would be on `list`, but for the weather. */
-export function leftOutByWeather(input: SuggestionInput, list: readonly Suggestion[]): Activity[] {
-  const shown = new Set(list.map(({ activity }) => activity.id));
-  return suggestActivities({ ...input, weather: null })
-    .map(({ activity }) => activity)
-    .filter(({ id }) => !shown.has(id));
+/** The activities that would be on the list, but for the weather. */
+export function leftOutByWeather(input: SuggestionInput): Activity[] {
+  const listWith = (weather: Conditions | null) =>
+    suggestActivities({ ...input, weather }).map(({ activity }) => activity);
+  if (!input.weather || weatherCauses(input.weather).length === 0) return [];
+  const list = listWith(input.weather);
+  return listWith(null).filter((activity) => !list.includes(activity));
 }

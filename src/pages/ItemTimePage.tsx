@@ -33,7 +33,7 @@ export const ItemTimePage = forLinkedDay(function ItemTime({ day }) {
       timing={{ startTime: null, durationMin: activity.durationMin }}
       saveLabel="Add to plan"
       confirmation={`${activity.name} added`}
-      onSave={(timing) => add(day, activity, timing).refusal}
+      onSave={(timing) => add(day, activity, timing)}
     />
   );
 });

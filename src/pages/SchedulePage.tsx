@@ -1,6 +1,6 @@
-import { useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams, useRouter } from 'expo-router';
 
-import { NotFound, NOT_A_DATE } from '@/components/layout/NotFound';
+import { NOT_A_DATE, NotFound } from '@/components/layout/NotFound';
 import { Page } from '@/components/layout/Page';
 import { Row } from '@/components/layout/Row';
 import { DaySwitcher } from '@/components/schedule/DaySwitcher';
@@ -10,9 +10,9 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import type { Day } from '@/data/model';
 import { useAnnounceChanges } from '@/hooks/useAnnouncements';
-import { useToday } from '@/hooks/useClock';
 import { useNavigate } from '@/hooks/useNavigate';
-import { useDayItems } from '@/hooks/useSchedule';
+import { useDayItems, useScheduleDay } from '@/hooks/useSchedule';
+import { useWhileFocused } from '@/hooks/useWhileFocused';
 import { dayTitle, isDay } from '@/logic/days';
 import { reorderableGroups } from '@/logic/schedule';
 
@@ -58,9 +58,19 @@ function DaySchedule({ day, today, onDay }: Props) {
 }
 
 export function SchedulePage() {
-  const today = useToday();
-  const { date = today } = useLocalSearchParams();
-  const { showDay } = useNavigate();
-  if (isDay(date)) return <DaySchedule day={date} today={today} onDay={showDay} />;
-  return <NotFound reason={NOT_A_DATE} way={{ label: "Show today's plan", onPress: () => showDay(today) }} />;
+  const { day, today, showDay } = useScheduleDay();
+  const { date } = useLocalSearchParams();
+  const router = useRouter();
+
+  // A link's date is taken out of the address at once, or it would still be showing tomorrow.
+  function follow(linked: Day) {
+    showDay(linked);
+    router.setParams({ date: undefined });
+  }
+  useWhileFocused(() => {
+    if (isDay(date)) follow(date);
+  }, date);
+
+  if (date === undefined || isDay(date)) return <DaySchedule day={date ?? day} today={today} onDay={showDay} />;
+  return <NotFound reason={NOT_A_DATE} way={{ label: "Show today's plan", onPress: () => follow(today) }} />;
 }

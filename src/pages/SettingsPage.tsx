@@ -1,3 +1,6 @@
+import { LastCopy } from '@/components/copies/LastCopy';
+import { RestoreCopyButton } from '@/components/copies/RestoreCopyButton';
+import { SaveCopyButton } from '@/components/copies/SaveCopyButton';
 import { Page } from '@/components/layout/Page';
 import { ClearAllData } from '@/components/settings/ClearAllData';
 import { SettingsGroup } from '@/components/settings/SettingsGroup';
@@ -10,11 +13,20 @@ export function SettingsPage() {
     <Page back title="Settings">
       <WeatherSettings />
       <SharingSettings />
+      <SettingsGroup title="Your data">
+        <AppText>
+          Your data does not survive an uninstall or a move to a new phone, unless you save a copy. Keep it somewhere
+          else, and restore it here afterwards.
+        </AppText>
+        <SaveCopyButton />
+        <RestoreCopyButton variant="outline" />
+        <LastCopy />
+      </SettingsGroup>
       <SettingsGroup title="Privacy">
         <AppText>
           Your activities, plans and check-ins stay on this device. There are no accounts and no analytics.
         </AppText>
-        <AppText>They are not backed up, so they do not survive an uninstall or a move to a new phone.</AppText>
+
         <AppText>
           With weather on, your rough location (to about 1 km) goes to MET Norway, which also sees this device’s
           internet address and the app’s name.

@@ -5,13 +5,13 @@ import { Button } from '@/components/ui/Button';
 import { WeatherCard } from '@/components/weather/WeatherCard';
 import { useToday } from '@/hooks/useClock';
 import { useNavigate } from '@/hooks/useNavigate';
-import { useForecastAhead } from '@/hooks/useWeather';
+import { useRefreshForecast } from '@/hooks/useWeather';
 import { longDay } from '@/logic/days';
 
 export function TodayPage() {
   const today = useToday();
   const navigate = useNavigate();
-  useForecastAhead();
+  useRefreshForecast();
   return (
     <Page
       title="Today"

@@ -1,15 +1,19 @@
 import { Page } from '@/components/layout/Page';
 import { ForecastCredit } from '@/components/weather/ForecastCredit';
 import { ForecastDetail } from '@/components/weather/ForecastDetail';
-import { WeatherCard } from '@/components/weather/WeatherCard';
-import { useForecast, useForecastAhead } from '@/hooks/useWeather';
+import { ForecastStatusCard } from '@/components/weather/ForecastStatusCard';
+import { HourlyList } from '@/components/weather/HourlyList';
+import { useForecast, useOutlook, useRefreshForecast } from '@/hooks/useWeather';
 
 export function WeatherPage() {
-  const { forecast, conditions } = useForecast();
-  useForecastAhead();
+  const forecast = useForecast();
+  const outlook = useOutlook();
+  useRefreshForecast();
   return (
     <Page back title="Weather">
-      {forecast ? <ForecastDetail forecast={forecast} conditions={conditions} /> : <WeatherCard />}
+      {forecast && <ForecastDetail forecast={forecast} outlook={outlook} />}
+      {!outlook && <ForecastStatusCard />}
+      {forecast && <HourlyList forecast={forecast} />}
       <ForecastCredit />
     </Page>
   );

@@ -1,16 +1,17 @@
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { RestoreCopyButton } from '@/components/copies/RestoreCopyButton';
 import { Column } from '@/components/layout/Column';
 import { StartersButton } from '@/components/library/StartersButton';
-import { SurfaceContext, AppText } from '@/components/ui/AppText';
+import { AppText, SurfaceContext } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Logo } from '@/components/ui/Logo';
 import { APP_NAME } from '@/data/about';
 import { useHeadingFocus } from '@/hooks/useAnnouncements';
 import { useNavigate } from '@/hooks/useNavigate';
 import { useChangeSettings } from '@/hooks/useSettings';
-import { layoutStyles, gap, palette } from '@/theme/tokens';
+import { gap, layoutStyles, palette } from '@/theme/tokens';
 
 export function WelcomePage() {
   const heading = useHeadingFocus('Welcome');
@@ -49,6 +50,7 @@ export function WelcomePage() {
             The starters are 12 everyday activities that you can change or delete.
           </AppText>
         </Column>
+        <RestoreCopyButton variant="text" />
       </SurfaceContext>
     </ScrollView>
   );

@@ -1,9 +1,9 @@
-import axios, { isAxiosError } from 'axios';
+import axios, { isAxiosError, type AxiosRequestConfig } from 'axios';
 import { Platform } from 'react-native';
 
 import { APP_VERSION } from '@/data/about';
+import { cacheTimes } from '@/logic/forecast';
 import { readForecastReply } from '@/logic/forecastReply';
-import { cacheTimes } from '@/logic/weather';
 import { joined } from '@/logic/words';
 import { now } from './clock';
 import { ForecastRefused, type WeatherSource } from './weatherSource';
@@ -12,11 +12,15 @@ const ENDPOINT = 'https://api.met.no/weatherapi/locationforecast/2.0/compact';
 const TIMEOUT_MS = 8000;
 const REFUSALS = [403, 429];
 
-// The provider refuses a phone's generic agent. In a browser, any header would bring a preflight that fails.
-const headers = () =>
-  Platform.OS === 'web'
-    ? {}
-    : { 'User-Agent': joined([`MoodBasedDayPlanner/${APP_VERSION}`, process.env.EXPO_PUBLIC_WEATHER_CONTACT], ' ') };
+/**
+ * The provider refuses a phone's generic agent. In a browser, any header would bring a preflight that fails.
+ * The address holds the coordinates, so no cache may keep it. On iOS, plugins/withDataOnDevice.js sees to that.
+ */
+function platformOptions(): AxiosRequestConfig {
+  if (Platform.OS === 'web') return { adapter: 'fetch', fetchOptions: { cache: 'no-store' } };
+  const agent = joined([`MoodBasedDayPlanner/${APP_VERSION}`, process.env.EXPO_PUBLIC_WEATHER_CONTACT], ' ');
+  return { headers: { 'User-Agent': agent, 'Cache-Control': 'no-store' } };
+}
 
 async function request(lat: number, lon: number): Promise<unknown> {
   // On a phone, axios's own timeout does not cover every stage of connecting.
@@ -25,7 +29,7 @@ async function request(lat: number, lon: number): Promise<unknown> {
   try {
     const reply = await axios.get<unknown>(ENDPOINT, {
       params: { lat: lat.toFixed(2), lon: lon.toFixed(2) },
-      headers: headers(),
+      ...platformOptions(),
       timeout: TIMEOUT_MS,
       signal: controller.signal,
       withCredentials: false,

@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { Provider } from 'react-redux';
 
+import { showToast } from '@/components/toast/showToast';
 import { useLoadSession } from '@/hooks/useLoadSession';
 import { StoredDataContext } from '@/hooks/useStoredData';
 import { LoadingScreen } from './LoadingScreen';
@@ -9,11 +10,23 @@ type Props = { children: ReactNode };
 
 /** Shows the app only once its stored data is open. */
 export function DataGate({ children }: Props) {
-  const { session, loadError, tryAgain, eraseAll } = useLoadSession();
-  if (!session) return <LoadingScreen loadError={loadError} onTryAgain={tryAgain} />;
+  const { session, restored, status, unreadTitles, tryAgain, openWithoutUnread, eraseAll, restore } = useLoadSession();
+  useEffect(() => {
+    if (restored) showToast('Your copy is restored');
+  }, [restored]);
+  if (!session) {
+    return (
+      <LoadingScreen
+        status={status}
+        unreadTitles={unreadTitles}
+        onTryAgain={tryAgain}
+        onOpenWithout={openWithoutUnread}
+      />
+    );
+  }
   return (
     <Provider store={session.store}>
-      <StoredDataContext value={{ save: session.save, eraseAll }}>{children}</StoredDataContext>
+      <StoredDataContext value={{ save: session.save, eraseAll, restore }}>{children}</StoredDataContext>
     </Provider>
   );
 }

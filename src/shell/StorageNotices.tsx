@@ -1,42 +1,70 @@
+import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Row } from '@/components/layout/Row';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { useAnnounce } from '@/hooks/useAnnouncements';
-import { useStoredData } from '@/hooks/useStoredData';
-import { layoutStyles, gap } from '@/theme/tokens';
+import { useNavigate } from '@/hooks/useNavigate';
+import { useAskBeforeUnload, useDamageNotice, useStoredData } from '@/hooks/useStoredData';
+import { gap, layoutStyles } from '@/theme/tokens';
 
-type Props = { message: string; action: string; onPress: () => void };
+type Props = { message: string; children: ReactNode };
 
-function Notice({ message, action, onPress }: Props) {
+function Notice({ message, children }: Props) {
   useAnnounce(message);
   return (
     <Card fill="warning">
       <AppText variant="strong">{message}</AppText>
-      <Button onPress={onPress}>{action}</Button>
+      <Row>{children}</Row>
     </Card>
   );
 }
 
+function MakeRoomButton() {
+  return <Button onPress={useNavigate().makeRoom}>Make room</Button>;
+}
+
+/** Below every screen, where a notice that comes or goes moves nothing in a list. */
 export function StorageNotices() {
-  const { unsaved, unreadable, save, dismissUnreadable } = useStoredData();
-  if (!unsaved && unreadable.length === 0) return null;
+  const { unsaved, nearlyFull, save } = useStoredData();
+  const damage = useDamageNotice();
+  const { bottom } = useSafeAreaInsets();
+  const [putOff, setPutOff] = useState(false);
+  const filling = nearlyFull && !unsaved && !putOff;
+  useAskBeforeUnload(unsaved);
+  if (!unsaved && !filling && !damage.titles) return null;
   return (
-    <ScrollView style={styles.notices} contentContainerStyle={[layoutStyles.column, styles.content]}>
+    <ScrollView
+      style={[styles.notices, { marginBottom: bottom }]}
+      contentContainerStyle={[layoutStyles.column, styles.content]}
+    >
       {unsaved && (
         <Notice
-          message="Your latest changes are not saved yet. The device may be full. Keep the app open and it will keep trying."
-          action="Try saving again"
-          onPress={save}
-        />
+          message={`Your latest changes are not saved yet. ${nearlyFull ? 'The planner’s storage is full.' : 'Keep the app open and it will keep trying.'}`}
+        >
+          <MakeRoomButton />
+          <Button variant="outline" onPress={save}>
+            Try saving again
+          </Button>
+        </Notice>
       )}
-      {unreadable.length > 0 && (
+      {filling && (
+        <Notice message="The planner’s storage on this device is nearly full.">
+          <MakeRoomButton />
+          <Button variant="outline" onPress={() => setPutOff(true)}>
+            Later
+          </Button>
+        </Notice>
+      )}
+      {damage.titles !== '' && (
         <Notice
-          message={`Could not be read: ${unreadable.join('; ')}. The damaged text is set aside on this device. Everything else is here.`}
-          action="OK"
-          onPress={dismissUnreadable}
-        />
+          message={`Partly damaged: ${damage.titles}. All that could be read is here. The original text is kept, and goes into your next copy.`}
+        >
+          <Button onPress={damage.dismiss}>OK</Button>
+        </Notice>
       )}
     </ScrollView>
   );

@@ -3,6 +3,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import type { Day } from '@/data/model';
 import { monthOf } from '@/logic/days';
 import { bySortOrder } from '@/logic/order';
+import { occurrencesOn, withOccurrences } from '@/logic/repeats';
 import { inScheduleOrder } from '@/logic/schedule';
 import type { RootState } from './store';
 
@@ -13,12 +14,23 @@ export const selectActivities = createSelector([(state: RootState) => state.acti
 
 export const selectActivity = (state: RootState, id: string) => state.activities.find((activity) => activity.id === id);
 
-/** A day's items, in schedule order. */
+const dayArgument = (_: RootState, day: Day) => day;
+
+// On its own, so that a change to one item leaves the others the very same objects.
+const selectOccurrences = createSelector([(state: RootState) => state.repeats, dayArgument], occurrencesOn);
+
+/** A day's items, repeats included, in schedule order. */
 export const selectDayItems = createSelector(
-  [(state: RootState, day: Day) => state.items[monthOf(day)], (_: RootState, day: Day) => day],
-  (month, day) => inScheduleOrder(month?.filter(({ date }) => date === day) ?? []),
+  [(state: RootState, day: Day) => state.items[monthOf(day)], selectOccurrences, dayArgument],
+  (month, occurrences, day) =>
+    inScheduleOrder(withOccurrences(month?.filter(({ date }) => date === day) ?? [], occurrences)),
+);
+
+/** A day's check-ins, in the order saved. */
+export const selectDayCheckIns = createSelector(
+  [(state: RootState, day: Day) => state.checkIns[monthOf(day)], dayArgument],
+  (month, day) => month?.filter(({ date }) => date === day) ?? [],
 );
 
 /** The one saved last, whatever the clock said. */
-export const selectLatestCheckIn = (state: RootState, day: Day) =>
-  state.checkIns[monthOf(day)]?.findLast(({ date }) => date === day);
+export const selectLatestCheckIn = (state: RootState, day: Day) => selectDayCheckIns(state, day).at(-1);

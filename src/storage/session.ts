@@ -1,14 +1,20 @@
+import { shallowEqual } from 'react-redux';
 import { persistStore } from 'redux-persist';
 
 import type { PlannerData } from '@/data/model';
 import { watchForeground } from '@/services/clock';
+import { storageCapacity } from '@/services/storageCapacity';
 import { markForErasing } from '@/storage/persistence/erase';
-import type { Loaded } from '@/storage/persistence/load';
+import type { OnProgress } from '@/storage/persistence/progress';
+import type { Loaded } from '@/storage/persistence/readData';
+import { stageRestore } from '@/storage/persistence/restore';
 import { toRows } from '@/storage/persistence/rows';
 import { createRowWriter } from '@/storage/persistence/rowWriter';
-import { unreadableChanged, unsavedChanged } from '@/storage/slices/health';
-import { locationSwitchedOff } from '@/storage/slices/settings';
+import { callEnded } from '@/storage/slices/forecastCall';
+import { healthChanged } from '@/storage/slices/health';
 import { createAppStore, type AppStore } from './store';
+
+const NEARLY_FULL = 0.85;
 
 export interface Session {
   store: AppStore;
@@ -18,15 +24,18 @@ export interface Session {
   close(): Promise<void>;
   /** Stops writing and marks the data, so that the next load erases it. */
   closeForErasing(): Promise<void>;
+  /** Stores other data for the next load to open, then stops writing. If that fails, the session carries on. */
+  closeForRestoring(data: PlannerData, onProgress: OnProgress): Promise<void>;
 }
 
 /** The store exists only once a load has succeeded, so nothing can be written over data that was not read. */
-export async function startSession({ data, rows, unreadable }: Loaded): Promise<Session> {
-  const writer = createRowWriter(rows, (saved) => {
-    if (store.getState().health.unsaved === saved) store.dispatch(unsavedChanged(!saved));
+export async function startSession(loaded: Loaded): Promise<Session> {
+  const writer = createRowWriter(loaded, (saved, size) => {
+    const health = { unsaved: !saved, nearlyFull: size > storageCapacity() * NEARLY_FULL };
+    if (!shallowEqual(health, store.getState().health)) store.dispatch(healthChanged(health));
   });
   const store: AppStore = createAppStore({
-    getItem: async () => data,
+    getItem: async () => loaded.data,
     setItem: (_key, state: PlannerData) => writer.write(toRows(state)),
     // Only `purge()` calls this, and after it the data would come back with the next change. See erase.ts.
     removeItem: () => Promise.reject(new Error('Use closeForErasing.')),
@@ -34,7 +43,6 @@ export async function startSession({ data, rows, unreadable }: Loaded): Promise<
   const persistor = await new Promise<ReturnType<typeof persistStore>>((resolve) => {
     const starting = persistStore(store, null, () => resolve(starting));
   });
-  store.dispatch(unreadableChanged(unreadable));
 
   async function save() {
     await persistor.flush();
@@ -47,19 +55,22 @@ export async function startSession({ data, rows, unreadable }: Loaded): Promise<
   function stop() {
     stopWatching();
     persistor.pause();
-    return writer.stop();
+    const stopping = writer.stop();
+    // Drops any forecast still on its way.
+    store.dispatch(callEnded(null));
+    return stopping;
   }
 
   return {
     store,
     save,
     close: () => save().then(stop),
-    async closeForErasing() {
-      const stopping = stop();
-      // Drops any forecast still on its way.
-      store.dispatch(locationSwitchedOff());
-      await markForErasing();
-      await stopping;
+    // The marker waits for the write under way, which could be the version that it replaces.
+    closeForErasing: () => stop().then(markForErasing),
+    async closeForRestoring(data, onProgress) {
+      await save();
+      await stageRestore(data, onProgress);
+      await stop();
     },
   };
 }

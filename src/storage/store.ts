@@ -4,10 +4,15 @@ import { persistReducer, type Storage } from 'redux-persist';
 import { FIRST_LAUNCH } from '@/data/defaults';
 import { activitiesSlice } from '@/storage/slices/activities';
 import { checkInsSlice } from '@/storage/slices/checkIns';
+import { deviceSlice } from '@/storage/slices/device';
 import { forecastCallSlice } from '@/storage/slices/forecastCall';
 import { healthSlice } from '@/storage/slices/health';
 import { itemsSlice } from '@/storage/slices/items';
+import { listChoicesSlice } from '@/storage/slices/listChoices';
+import { repeatsSlice } from '@/storage/slices/repeats';
+import { setAsideSlice } from '@/storage/slices/setAside';
 import { settingsSlice } from '@/storage/slices/settings';
+import { viewSlice } from '@/storage/slices/view';
 import { weatherSlice } from '@/storage/slices/weather';
 import { undoSlice, withUndo } from './undo';
 
@@ -18,6 +23,11 @@ export const rootReducer = withUndo(
     checkInsSlice,
     settingsSlice,
     weatherSlice,
+    viewSlice,
+    listChoicesSlice,
+    repeatsSlice,
+    deviceSlice,
+    setAsideSlice,
     forecastCallSlice,
     healthSlice,
     undoSlice,

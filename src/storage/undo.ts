@@ -3,7 +3,7 @@ import { createSlice, type PayloadAction, type UnknownAction } from '@reduxjs/to
 import type { PlannerData } from '@/data/model';
 import type { Thunk } from './store';
 
-const RECORD_SLICES = ['activities', 'items', 'checkIns'] as const;
+const RECORD_SLICES = ['activities', 'items', 'checkIns', 'repeats', 'setAside'] as const;
 
 type Records = Pick<PlannerData, (typeof RECORD_SLICES)[number]>;
 

@@ -54,11 +54,15 @@ export const sizes = {
   /** The least room that a row's words get before its buttons move to another line. */
   rowText: scaledSize(170),
   oneWord: scaledSize(68),
+  twoLineBadge: scaledSize(40),
   statusBar: 70,
 } as const;
 
 export const layoutStyles = StyleSheet.create({
   fill: { flex: 1 },
+  // Every state has room for a forecast's four lines, so that one arriving seldom moves what is below.
+  weatherCard: { minHeight: scaledSize(88), borderRadius: borderRadius.card },
+  footerNote: { minHeight: sizes.row, alignItems: 'center', justifyContent: 'center' },
   listGap: { marginBottom: gap.sm },
   column: { width: '100%', maxWidth: sizes.content, alignSelf: 'center', padding: gap.lg },
 });

@@ -1,7 +1,7 @@
 import { MenuDialog } from '@/components/dialogs/MenuDialog';
 import { moveMenuItems } from '@/components/dialogs/moveMenuItems';
 import type { Activity } from '@/data/model';
-import { useActiveActivities, useArchiving, useLibraryActions } from '@/hooks/useLibrary';
+import { useActiveActivities, useLibraryActions, useToggleArchived } from '@/hooks/useLibrary';
 import { useDeleteConfirmation } from './useDeleteConfirmation';
 
 type Props = { activity: Activity; canReorder: boolean; onClose: () => void };
@@ -9,7 +9,7 @@ type Props = { activity: Activity; canReorder: boolean; onClose: () => void };
 export function ActivityMenu({ activity, canReorder, onClose }: Props) {
   const active = useActiveActivities();
   const { reorder } = useLibraryActions();
-  const toggleArchived = useArchiving();
+  const toggleArchived = useToggleArchived();
   const removal = useDeleteConfirmation(activity, onClose);
   return (
     <MenuDialog

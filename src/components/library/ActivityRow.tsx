@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListItemFrame } from '@/components/ui/ListItemFrame';
 import type { Activity } from '@/data/model';
-import { useArchiving, useLibraryActions } from '@/hooks/useLibrary';
+import { useLibraryActions, useToggleArchived } from '@/hooks/useLibrary';
 import { useNavigate } from '@/hooks/useNavigate';
 import { ActivitySummary } from './ActivitySummary';
 
@@ -15,7 +15,7 @@ export const ActivityRow = memo(function ActivityRow({ activity, onOptions }: Pr
   const { id, name, favorite, archived } = activity;
   const { module: gestures } = useGestureParts();
   const { change } = useLibraryActions();
-  const toggleArchived = useArchiving();
+  const toggleArchived = useToggleArchived();
   const navigate = useNavigate();
 
   const row = (

@@ -37,7 +37,7 @@ export function TimingEditor({ name, day, timing, saveLabel, confirmation, onSav
     validate: validateTiming,
     onSubmit(values, finish) {
       if (!finish(onSave(readTiming(values)) || undefined)) return;
-      navigate.schedule(day);
+      navigate.schedule();
       showToast(confirmation);
     },
   });

@@ -1,8 +1,9 @@
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Heading } from '@/components/ui/Heading';
+import { WEEKDAYS } from '@/data/weekdays';
 import type { Completion } from '@/logic/statistics';
-import { completionLine, weekdayLines, WEEKDAYS } from '@/logic/statisticsWords';
+import { completionLine, weekdayLines } from '@/logic/statisticsWords';
 import { ChartFrame } from './ChartFrame';
 
 type Props = { completion: Completion; byWeekday: readonly Completion[] };

@@ -5,9 +5,10 @@ import { Row } from '@/components/layout/Row';
 import { MoodFace } from '@/components/mood/MoodFace';
 import { AppText } from '@/components/ui/AppText';
 import { LEVELS } from '@/data/levels';
+import { WEEKDAYS } from '@/data/weekdays';
 import { dayAndMonth, weekdayOf } from '@/logic/days';
 import type { MoodDay } from '@/logic/statistics';
-import { ENERGY_SCALE, energyLines, levelLines, levelTotals, WEEKDAYS } from '@/logic/statisticsWords';
+import { ENERGY_SCALE, energyLines, levelLines, levelTotals } from '@/logic/statisticsWords';
 import { gap } from '@/theme/tokens';
 import { ChartFrame } from './ChartFrame';
 

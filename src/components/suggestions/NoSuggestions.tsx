@@ -13,7 +13,7 @@ export function NoSuggestions({ activities, level }: Props) {
   const startersWouldHelp = missingStarters(activities).some(({ energyLevels }) => energyLevels.includes(level));
   return (
     <EmptyState title={noSuggestionsLine(activities, level)} detail="Your check-in is saved.">
-      <Button onPress={() => navigate.newActivity(level)}>Add activity</Button>
+      <Button onPress={() => navigate.newActivity({ level })}>Add activity</Button>
       {startersWouldHelp && <StartersButton />}
     </EmptyState>
   );

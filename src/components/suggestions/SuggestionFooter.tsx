@@ -1,50 +1,53 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Row } from '@/components/layout/Row';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { ErrorText } from '@/components/ui/ErrorText';
+import type { ScheduleItem } from '@/data/model';
 import { useAnnounce, useAnnounceChanges } from '@/hooks/useAnnouncements';
-import type { Suggestion } from '@/logic/suggestions';
-import { tickedLine } from '@/logic/suggestionWords';
-import { sizes } from '@/theme/tokens';
+import { plannedLine, tickedLine } from '@/logic/suggestionWords';
+import { layoutStyles, sizes } from '@/theme/tokens';
 
 type Props = {
-  ticked: readonly Suggestion[];
-  outdated: boolean;
+  adding: readonly { durationMin: number | null }[];
+  dayItems: readonly ScheduleItem[];
+  updateOffer: string | false;
   refusal: string | undefined;
   onUpdate: () => void;
   onAdd: () => void;
   onSkip: () => void;
 };
 
-const OFFER = 'The latest weather changes this list.';
-
-/** The footer grows upwards over the list, so neither the rows nor its two buttons move when the offer appears. */
-export function SuggestionFooter({ ticked, outdated, refusal, onUpdate, onAdd, onSkip }: Props) {
-  const count = tickedLine(ticked);
+/** The footer grows upwards, so neither the rows nor its two buttons move when the offer appears. */
+export function SuggestionFooter({ adding, dayItems, updateOffer, refusal, onUpdate, onAdd, onSkip }: Props) {
+  const count = tickedLine(adding);
   useAnnounceChanges(count);
-  useAnnounce(outdated && OFFER);
+  useAnnounce(updateOffer);
   return (
     <>
-      {outdated && (
+      {updateOffer && (
         <Row>
-          <AppText style={styles.offer}>{OFFER}</AppText>
+          <AppText style={styles.wide}>{updateOffer}</AppText>
           <Button variant="header" onPress={onUpdate}>
             Update list
           </Button>
         </Row>
       )}
       <ErrorText>{refusal}</ErrorText>
-      <AppText variant="strong" style={styles.count}>
-        {count}
-      </AppText>
+      {/* This stands where Check-in's Save stood, so that a late second tap on that adds nothing. */}
+      <View style={layoutStyles.footerNote}>
+        <AppText variant="strong">{count}</AppText>
+        <AppText variant="small" color="secondary">
+          {plannedLine(dayItems)}
+        </AppText>
+      </View>
       <Row style={styles.buttons}>
         <Button variant="outline" onPress={onSkip} style={styles.skip}>
           Skip
         </Button>
-        <Button disabled={ticked.length === 0} onPress={onAdd} style={styles.add}>
-          Add to today
+        <Button onPress={onAdd} style={styles.wide}>
+          {adding.length > 0 ? 'Add to today' : "See today's plan"}
         </Button>
       </Row>
     </>
@@ -52,9 +55,7 @@ export function SuggestionFooter({ ticked, outdated, refusal, onUpdate, onAdd, o
 }
 
 const styles = StyleSheet.create({
-  offer: { flexGrow: 1, flexBasis: sizes.rowText },
-  count: { textAlign: 'center' },
   buttons: { alignItems: 'stretch' },
   skip: { flexGrow: 1 },
-  add: { flexGrow: 3 },
+  wide: { flexGrow: 3, flexBasis: sizes.rowText },
 });

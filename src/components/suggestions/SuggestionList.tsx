@@ -9,86 +9,129 @@ import { Button } from '@/components/ui/Button';
 import { WeatherCard } from '@/components/weather/WeatherCard';
 import { LEVELS } from '@/data/levels';
 import type { CheckIn } from '@/data/model';
+import { useListActions, useListChoices } from '@/hooks/useListChoices';
 import { useNavigate } from '@/hooks/useNavigate';
+import { useDayItems } from '@/hooks/useSchedule';
 import { useSuggestions } from '@/hooks/useSuggestions';
-import { addedLine, leftOutLine } from '@/logic/suggestionWords';
+import { useForecast, useOutdoorBadge } from '@/hooks/useWeather';
+import { ticksOf, type ListRow } from '@/logic/suggestionList';
+import { addedLine } from '@/logic/suggestionWords';
 import { feeling } from '@/logic/words';
+import { LightenCard } from './LightenCard';
 import { NoSuggestions } from './NoSuggestions';
 import { ScoreDetails } from './ScoreDetails';
 import { SuggestionFooter } from './SuggestionFooter';
 import { SuggestionRow } from './SuggestionRow';
+import { SwapDialog } from './SwapDialog';
 
 type Props = { checkIn: CheckIn };
 
 export function SuggestionList({ checkIn }: Props) {
   const { level } = checkIn;
   const navigate = useNavigate();
-  const suggestions = useSuggestions(checkIn);
-  const { list, ticked, hasForecast, scoredCauses } = suggestions;
+  const choices = useListChoices(checkIn);
+  const actions = useListActions(checkIn);
+  const { activities, rows, others, leftOut, updateOffer, scoredCauses, update } = useSuggestions(checkIn, choices);
+  const dayItems = useDayItems(checkIn.date);
+  const badge = useOutdoorBadge();
+  const hasForecast = useForecast() !== null;
   const [refusal, setRefusal] = useState<string>();
-  const leftOut = leftOutLine(suggestions.leftOut, scoredCauses);
+  const [swapping, setSwapping] = useState<ListRow>();
+  const ticks = ticksOf(rows, dayItems, choices);
+  const adding = ticks.filter(({ ticked }) => ticked);
 
   function onAdd() {
-    const outcome = suggestions.addToToday();
+    const outcome = actions.add(adding.map(({ row }) => row.activity));
     if (outcome.refusal !== undefined) return setRefusal(outcome.refusal);
-    navigate.schedule();
-    showToast(addedLine(outcome.added));
+    actions.close();
+    navigate.todaysPlan();
+    if (outcome.added > 0) showToast(addedLine(outcome.added));
   }
 
-  const header = {
-    title: 'Suggestions',
-    subtitle: `Feeling ${feeling(level)}`,
-    picture: <MoodFace level={level} size={52} />,
-    back: true as const,
-    link: (
-      <Button variant="text" onPress={() => navigate.checkInInstead(level)}>
-        Change how I feel
-      </Button>
-    ),
-  };
-
-  if (list.length === 0) {
-    return (
-      <Page {...header}>
-        <NoSuggestions activities={suggestions.activities} level={level} />
-        <Button variant="outline" onPress={navigate.today}>
-          Skip
-        </Button>
-      </Page>
-    );
+  function onSkip() {
+    actions.close();
+    navigate.today();
   }
 
   return (
     <Page
-      {...header}
+      back
+      title="Suggestions"
+      subtitle={`Feeling ${feeling(level)}`}
+      picture={<MoodFace level={level} size={52} />}
+      link={
+        <Button variant="text" icon="pencil" onPress={() => navigate.editCheckIn(checkIn)}>
+          Edit check-in
+        </Button>
+      }
       footer={
-        <SuggestionFooter
-          ticked={ticked}
-          outdated={suggestions.outdated}
-          refusal={refusal}
-          onUpdate={suggestions.update}
-          onAdd={onAdd}
-          onSkip={navigate.today}
-        />
+        rows.length > 0 && (
+          <SuggestionFooter
+            adding={adding}
+            dayItems={dayItems}
+            updateOffer={updateOffer}
+            refusal={refusal}
+            onUpdate={update}
+            onAdd={onAdd}
+            onSkip={onSkip}
+          />
+        )
       }
     >
-      <AppText>{LEVELS[level].kindWord}</AppText>
-      <Column>
-        {list.map((suggestion) => (
-          <SuggestionRow
-            key={suggestion.activity.id}
-            suggestion={suggestion}
-            level={level}
-            causes={suggestions.liveCauses}
-            ticked={ticked.includes(suggestion)}
-            onToggle={suggestions.toggle}
-          />
-        ))}
-      </Column>
-      {/* What a late forecast can change stands below the rows, where it pushes none of them. */}
+      {rows.length > 0 ? (
+        <>
+          <AppText>{LEVELS[level].kindWord}</AppText>
+          <Column>
+            {ticks.map(({ row, todayStatus, settled, ticked }) => (
+              // By place, so that focus stays on Swap when another activity takes the row.
+              <SuggestionRow
+                key={row.place}
+                row={row}
+                level={level}
+                badge={badge}
+                todayStatus={todayStatus}
+                settled={settled}
+                ticked={ticked}
+                onToggle={actions.toggle}
+                onDoAgain={actions.doAgain}
+                onSwap={setSwapping}
+              />
+            ))}
+          </Column>
+        </>
+      ) : (
+        <>
+          <NoSuggestions activities={activities} level={level} />
+          <Button variant="outline" onPress={onSkip}>
+            Skip
+          </Button>
+        </>
+      )}
+      <LightenCard checkIn={checkIn} />
+      {/* What a late forecast can change stands last, where it pushes nothing. */}
       {leftOut && <AppText color="secondary">{leftOut}</AppText>}
-      {hasForecast && <WeatherCard compact={level === 'overwhelmed'} />}
-      <ScoreDetails list={list} level={level} causes={scoredCauses} />
+      {hasForecast && <WeatherCard />}
+      {rows.length > 0 && (
+        <ScoreDetails list={rows} level={level} causes={scoredCauses} swapped={choices.swaps.length > 0} />
+      )}
+      {swapping && (
+        <SwapDialog
+          activity={swapping.activity}
+          others={others}
+          checkIn={checkIn}
+          onClose={() => setSwapping(undefined)}
+          onChoose={(option) => {
+            setSwapping(undefined);
+            actions.swap(swapping, option);
+            showToast(`${option.activity.name} swapped in`);
+          }}
+          onNew={() => {
+            setSwapping(undefined);
+            actions.swapForNew(swapping);
+            navigate.newActivity({ level });
+          }}
+        />
+      )}
     </Page>
   );
 }

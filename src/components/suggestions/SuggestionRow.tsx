@@ -1,71 +1,64 @@
 import { StyleSheet } from 'react-native';
 
-import { Row } from '@/components/layout/Row';
-import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
 import { CheckboxIcon } from '@/components/ui/CheckboxIcon';
-import { Emoji } from '@/components/ui/Emoji';
-import { ListItemButton, ListItemFrame, ListItemText } from '@/components/ui/ListItemFrame';
+import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
 import type { EnergyLevel } from '@/data/model';
+import type { ListRow } from '@/logic/suggestionList';
 import type { Suggestion } from '@/logic/suggestions';
-import { badgeWords, reasonFor } from '@/logic/suggestionWords';
-import type { WeatherCause } from '@/logic/weather';
-import { joined, shortMinutes, spokenMinutes } from '@/logic/words';
-import { gap } from '@/theme/tokens';
-import { WeatherBadge } from './WeatherBadge';
+import { reasonFor } from '@/logic/suggestionWords';
+import type { OutdoorBadge } from '@/logic/weatherWords';
+import { gap, sizes } from '@/theme/tokens';
+import { SuggestionItem } from './SuggestionItem';
 
 type Props = {
-  suggestion: Suggestion;
+  row: ListRow;
   level: EnergyLevel;
-  /** Null when the weather is unknown. */
-  causes: readonly WeatherCause[] | null;
+  badge: OutdoorBadge;
+  /** As the plan stands now, which may not be as it stood when the list was ranked. */
+  todayStatus: Suggestion['todayStatus'];
+  /** Already planned or done, so there is nothing to add. */
+  settled: boolean;
   ticked: boolean;
   onToggle: (id: string) => void;
+  onDoAgain: (id: string) => void;
+  onSwap: (row: ListRow) => void;
 };
 
-export function SuggestionRow({ suggestion, level, causes, ticked, onToggle }: Props) {
-  const { id, emoji, name, description, durationMin, outdoor } = suggestion.activity;
-  const reason = reasonFor(suggestion, level);
-  const spokenBadge = outdoor && `Outdoors, ${causes?.length ? 'warning: ' : ''}${badgeWords(causes)}`;
+export function SuggestionRow({ row, level, badge, todayStatus, settled, ticked, onToggle, onDoAgain, onSwap }: Props) {
+  const { id, name } = row.activity;
   return (
-    <ListItemFrame ticked={ticked}>
-      <ListItemButton
-        role="checkbox"
-        checked={ticked}
-        label={joined([name, spokenMinutes(durationMin), spokenBadge, reason, description], '. ')}
-        onPress={() => onToggle(id)}
-        style={styles.row}
-      >
-        <Row style={styles.marks}>
-          <CheckboxIcon ticked={ticked} />
-          <Emoji>{emoji}</Emoji>
-        </Row>
-        <ListItemText>
-          <Row spread style={styles.title}>
-            <AppText variant="row">{name}</AppText>
-            {durationMin !== null && (
-              <AppText variant="tag" color="secondary">
-                {shortMinutes(durationMin)}
-              </AppText>
-            )}
-          </Row>
-          {description !== '' && (
-            <AppText variant="small" color="secondary">
-              {description}
-            </AppText>
-          )}
-          <AppText variant="tag" color="accent">
-            {reason}
-          </AppText>
-          {/* Always there on an outdoor row, so that a late forecast does not change the row's height. */}
-          {outdoor && <WeatherBadge causes={causes} />}
-        </ListItemText>
-      </ListItemButton>
-    </ListItemFrame>
+    <SuggestionItem
+      activity={row.activity}
+      reason={reasonFor({ ...row, todayStatus }, level)}
+      badge={badge}
+      role="checkbox"
+      checked={ticked || settled}
+      locked={settled}
+      variant={settled ? 'muted' : ticked ? 'ticked' : 'plain'}
+      left={settled ? <Icon name="checkmark" size={28} color="secondary" /> : <CheckboxIcon ticked={ticked} />}
+      onPress={() => onToggle(id)}
+      actions={
+        <IconButton
+          icon="swap-horizontal"
+          caption="Swap"
+          label={`Swap ${name}`}
+          onPress={() => onSwap(row)}
+          style={styles.swap}
+        />
+      }
+      footer={
+        todayStatus === 'done' && (
+          <Button variant="outline" label={`Do it again: ${name}`} disabled={!settled} onPress={() => onDoAgain(id)}>
+            Do it again
+          </Button>
+        )
+      }
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  row: { paddingVertical: gap.sm },
-  marks: { flexWrap: 'nowrap' },
-  title: { rowGap: 0 },
+  swap: { minHeight: sizes.row, paddingHorizontal: gap.md },
 });

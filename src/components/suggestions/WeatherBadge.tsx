@@ -3,22 +3,38 @@ import { View } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
 import type { IconName } from '@/components/ui/Icon';
-import { badgeWords } from '@/logic/suggestionWords';
-import type { WeatherCause } from '@/logic/weather';
+import { useForecastStatus } from '@/hooks/useWeather';
+import type { OutdoorBadge } from '@/logic/weatherWords';
+import { sizes } from '@/theme/tokens';
 
-/** `causes` is null when the weather is unknown. */
-type Props = { causes: readonly WeatherCause[] | null };
+type Props = { badge: OutdoorBadge };
 
-const CAUSE_ICONS: Record<WeatherCause, IconName> = { rain: 'rainy', cold: 'snow', heat: 'thermometer', wind: 'flag' };
+const ICONS: Record<OutdoorBadge['topic'], IconName> = {
+  rain: 'rainy',
+  sleet: 'rainy',
+  snow: 'snow',
+  cold: 'snow',
+  heat: 'thermometer',
+  wind: 'flag',
+  storm: 'thunderstorm',
+  dark: 'moon',
+  dry: 'leaf',
+  unknown: 'help-circle',
+};
 
-/** It keeps its height when a late forecast takes fewer lines of large text, so the rows below stay put. */
-export function WeatherBadge({ causes }: Props) {
-  const [minHeight, setMinHeight] = useState(0);
-  const cause = causes?.[0];
+export const spokenBadge = ({ warning, words }: OutdoorBadge) => `Outdoors, ${warning ? 'warning: ' : ''}${words}`;
+
+/** A late forecast must not move the rows below, so the badge never gets lower, and while it waits it has room for two lines. */
+export function WeatherBadge({ badge }: Props) {
+  const waiting = useForecastStatus().status === 'loading' && badge.topic === 'unknown';
+  const [minHeight, setMinHeight] = useState(waiting ? sizes.twoLineBadge : 0);
   return (
-    <View onLayout={({ nativeEvent }) => setMinHeight(nativeEvent.layout.height)} style={{ minHeight }}>
-      <Badge icon={cause ? CAUSE_ICONS[cause] : causes ? 'leaf' : 'help-circle'} warning={cause !== undefined}>
-        {badgeWords(causes)}
+    <View
+      onLayout={({ nativeEvent }) => nativeEvent.layout.height > 0 && setMinHeight(nativeEvent.layout.height)}
+      style={{ minHeight }}
+    >
+      <Badge icon={ICONS[badge.topic]} warning={badge.warning}>
+        {badge.words}
       </Badge>
     </View>
   );

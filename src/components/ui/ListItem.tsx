@@ -14,6 +14,7 @@ type Props = Partial<Omit<TouchableProps, 'children' | 'style'>> & {
   right?: ReactNode;
   /** Buttons beside the row. With large text they drop to a line of their own. */
   actions?: ReactNode;
+  footer?: ReactNode;
   variant?: 'plain' | 'ticked' | 'muted';
   style?: StyleProp<ViewStyle>;
   /** The lines under the title. */
@@ -29,6 +30,7 @@ export function ListItem(props: Props) {
     left,
     right,
     actions,
+    footer,
     variant = 'plain',
     style,
     children,
@@ -74,6 +76,7 @@ export function ListItem(props: Props) {
           <View style={styles.body}>{body}</View>
         )}
         {actions && <View style={styles.actions}>{actions}</View>}
+        {footer && <View style={styles.footer}>{footer}</View>}
       </SurfaceContext>
     </View>
   );
@@ -103,6 +106,7 @@ const styles = StyleSheet.create({
     paddingVertical: gap.xs + 2,
     borderRadius: borderRadius.row,
   },
+  footer: { width: '100%', paddingHorizontal: gap.md, paddingBottom: gap.sm },
   beside: { paddingRight: 0 },
   titleLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: gap.sm },
   actions: {

@@ -2,10 +2,12 @@ import { LIMITS } from '@/data/limits';
 import type { Activity, ActivityDetails } from '@/data/model';
 import { missingStarters } from '@/logic/library';
 import { nextSortOrder } from '@/logic/order';
-import { plannedFrom, upcomingItems } from '@/logic/schedule';
+import { relabel, unplan } from '@/logic/planChanges';
 import { currentDay, timestamp } from '@/services/clock';
 import { newId } from '@/services/ids';
+import { selectActivity } from '@/storage/selectors';
 import { activitiesAdded, activityChanged, activityDeleted } from '@/storage/slices/activities';
+import { planChanged } from '@/storage/slices/items';
 import type { Thunk } from '@/storage/store';
 import type { Outcome } from './outcome';
 
@@ -36,13 +38,18 @@ export const addStarters = (): Thunk<Outcome> => (dispatch, getState) =>
 export const changeActivity =
   (id: string, changes: Partial<ActivityDetails & Pick<Activity, 'favorite' | 'archived'>>): Thunk =>
   (dispatch, getState) => {
-    const relabelled = changes.name !== undefined || changes.emoji !== undefined;
-    const affected = relabelled ? plannedFrom(getState().items, id, currentDay()) : [];
-    dispatch(activityChanged({ id, changes: { ...changes, updatedAt: timestamp() }, affected }));
+    const before = selectActivity(getState(), id);
+    if (!before) return;
+    dispatch(activityChanged({ id, changes: { ...changes, updatedAt: timestamp() } }));
+    const after = { ...before, ...changes };
+    if (after.name !== before.name || after.emoji !== before.emoji) {
+      dispatch(planChanged(relabel(getState(), after, currentDay())));
+    }
   };
 
 export const deleteActivity =
   (id: string): Thunk =>
   (dispatch, getState) => {
-    dispatch(activityDeleted({ id, affected: upcomingItems(getState().items, id, currentDay()) }));
+    dispatch(planChanged(unplan(getState(), id, currentDay())));
+    dispatch(activityDeleted({ id }));
   };

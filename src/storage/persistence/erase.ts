@@ -1,15 +1,22 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { CLEARING_KEY, PREFIX } from './rows';
+import { FORMAT_KEY, PREFIX, readKeys, removeKeys } from './keys';
 
-export const ownKeys = async () => (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(PREFIX));
+/** Takes the version's place. It is no longer than the version, so even a full store has room for it. */
+const ERASING = 'X';
+/** Format 1's marker. */
+const CLEARING_KEY = `${PREFIX}clearing`;
+const MARKERS = [FORMAT_KEY, CLEARING_KEY];
+
+/** A store that takes no write at all must still be erasable, so a failure here is no error. */
+export const markForErasing = () => AsyncStorage.setItem(FORMAT_KEY, ERASING).catch(() => undefined);
+
+export const isMarkedForErasing = async (keys: readonly string[]) =>
+  keys.includes(CLEARING_KEY) ||
+  (keys.includes(FORMAT_KEY) && (await readKeys([FORMAT_KEY])).get(FORMAT_KEY) === ERASING);
 
 /** Removes the given keys, then the marker that tells the next launch to finish the job. */
 export async function finishErasing(keys: readonly string[]) {
-  const rows = keys.filter((key) => key !== CLEARING_KEY);
-  if (rows.length > 0) await AsyncStorage.multiRemove(rows);
-  await AsyncStorage.removeItem(CLEARING_KEY);
+  await removeKeys(keys.filter((key) => !MARKERS.includes(key)));
+  await removeKeys(MARKERS);
 }
-
-/** A full store has no room for the marker. That must not stop the one thing that makes room, so it is no error. */
-export const markForErasing = () => AsyncStorage.setItem(CLEARING_KEY, '1').catch(() => undefined);

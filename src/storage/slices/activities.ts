@@ -1,20 +1,17 @@
 import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 
 import { FIRST_LAUNCH } from '@/data/defaults';
-import type { Activity, ScheduleItem } from '@/data/model';
+import type { Activity } from '@/data/model';
 import { rearranged } from '@/logic/order';
-
-/** `affected` are the schedule items that change with the activity. */
-type Change = { id: string; affected: ScheduleItem[] };
 
 export const activitiesSlice = createSlice({
   name: 'activities',
   initialState: FIRST_LAUNCH.activities,
   reducers: {
     activitiesAdded: (state, { payload }: PayloadAction<Activity[]>) => [...original(state)!, ...payload],
-    activityChanged: (state, { payload }: PayloadAction<Change & { changes: Partial<Activity> }>) =>
+    activityChanged: (state, { payload }: PayloadAction<{ id: string; changes: Partial<Activity> }>) =>
       original(state)!.map((activity) => (activity.id === payload.id ? { ...activity, ...payload.changes } : activity)),
-    activityDeleted: (state, { payload }: PayloadAction<Change>) =>
+    activityDeleted: (state, { payload }: PayloadAction<{ id: string }>) =>
       original(state)!.filter(({ id }) => id !== payload.id),
     activitiesReordered: (state, { payload }: PayloadAction<string[]>) => rearranged(original(state)!, payload),
   },

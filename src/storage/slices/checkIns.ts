@@ -2,16 +2,16 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { FIRST_LAUNCH } from '@/data/defaults';
 import type { CheckIn } from '@/data/model';
-import { monthOf } from '@/logic/days';
+import { putRecord, removeRecord, removeYear, yearRemoved, type Dated } from './byMonth';
 
 export const checkInsSlice = createSlice({
   name: 'checkIns',
   initialState: FIRST_LAUNCH.checkIns,
   reducers: {
-    checkedIn(state, { payload }: PayloadAction<CheckIn>) {
-      (state[monthOf(payload.date)] ??= []).push(payload);
-    },
+    checkInSaved: (state, { payload }: PayloadAction<CheckIn>) => putRecord(state, payload),
+    checkInRemoved: (state, { payload }: PayloadAction<Dated>) => removeRecord(state, payload),
   },
+  extraReducers: (builder) => builder.addCase(yearRemoved, removeYear),
 });
 
-export const { checkedIn } = checkInsSlice.actions;
+export const { checkInSaved, checkInRemoved } = checkInsSlice.actions;

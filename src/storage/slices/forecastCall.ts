@@ -1,11 +1,11 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 
-import { locationSwitchedOff } from './settings';
+import { locationGrantLapsed, locationSwitchedOff } from './settings';
 import { forecastArrived } from './weather';
 
 interface Failure {
   at: number;
-  refused: boolean;
+  cause: 'offline' | 'noPosition';
 }
 
 interface ForecastCall {
@@ -25,9 +25,7 @@ export const forecastCallSlice = createSlice({
     callEnded: (_, { payload }: PayloadAction<Failure | null>) => ({ id: null, failure: payload }),
   },
   extraReducers: (builder) =>
-    builder
-      .addCase(forecastArrived, () => IDLE)
-      .addCase(locationSwitchedOff, ({ failure }) => ({ id: null, failure: failure?.refused ? { ...failure } : null })),
+    builder.addMatcher(isAnyOf(forecastArrived, locationSwitchedOff, locationGrantLapsed), () => IDLE),
 });
 
 export const { callStarted, callEnded } = forecastCallSlice.actions;

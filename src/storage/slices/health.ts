@@ -1,17 +1,12 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-/** What the person must be told about their stored data. Not stored. */
+const HEALTHY = { unsaved: false, nearlyFull: false };
+
+/** How the last write went. Not stored. */
 export const healthSlice = createSlice({
   name: 'health',
-  initialState: { unsaved: false, unreadable: [] as string[] },
-  reducers: {
-    unsavedChanged(state, { payload }: PayloadAction<boolean>) {
-      state.unsaved = payload;
-    },
-    unreadableChanged(state, { payload }: PayloadAction<string[]>) {
-      state.unreadable = payload;
-    },
-  },
+  initialState: HEALTHY,
+  reducers: { healthChanged: (_, { payload }: PayloadAction<typeof HEALTHY>) => payload },
 });
 
-export const { unsavedChanged, unreadableChanged } = healthSlice.actions;
+export const { healthChanged } = healthSlice.actions;

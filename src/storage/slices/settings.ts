@@ -3,7 +3,7 @@ import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 import { FIRST_LAUNCH } from '@/data/defaults';
 import type { Settings } from '@/data/model';
 import { activitiesAdded } from './activities';
-import { checkedIn } from './checkIns';
+import { checkInSaved } from './checkIns';
 
 export const settingsSlice = createSlice({
   name: 'settings',
@@ -12,6 +12,10 @@ export const settingsSlice = createSlice({
     settingsChanged(state, { payload }: PayloadAction<Partial<Settings>>) {
       Object.assign(state, payload);
     },
+    /** A one-time grant has run out. That is no refusal, so the card may ask again. */
+    locationGrantLapsed(state) {
+      state.locationAsked = false;
+    },
     locationSwitchedOff(state) {
       state.locationEnabled = false;
       state.locationAsked = true;
@@ -19,9 +23,9 @@ export const settingsSlice = createSlice({
   },
   // Someone who came in by a link, past the welcome, has started too.
   extraReducers: (builder) =>
-    builder.addMatcher(isAnyOf(activitiesAdded, checkedIn), (state) => {
+    builder.addMatcher(isAnyOf(activitiesAdded, checkInSaved), (state) => {
       state.onboardingDone = true;
     }),
 });
 
-export const { settingsChanged, locationSwitchedOff } = settingsSlice.actions;
+export const { settingsChanged, locationGrantLapsed, locationSwitchedOff } = settingsSlice.actions;

@@ -1,8 +1,8 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 
 import { FIRST_LAUNCH } from '@/data/defaults';
 import type { WeatherCache } from '@/data/model';
-import { locationSwitchedOff } from './settings';
+import { locationGrantLapsed, locationSwitchedOff } from './settings';
 
 export const weatherSlice = createSlice({
   name: 'weather',
@@ -10,7 +10,7 @@ export const weatherSlice = createSlice({
   reducers: {
     forecastArrived: (_, { payload }: PayloadAction<WeatherCache>) => payload,
   },
-  extraReducers: (builder) => builder.addCase(locationSwitchedOff, () => null),
+  extraReducers: (builder) => builder.addMatcher(isAnyOf(locationSwitchedOff, locationGrantLapsed), () => null),
 });
 
 export const { forecastArrived } = weatherSlice.actions;

@@ -1,0 +1,1 @@
+export { EditCheckInPage as default } from '@/pages/EditCheckInPage';

@@ -1,0 +1,1 @@
+export { MakeRoomPage as default } from '@/pages/MakeRoomPage';
