@@ -1,7 +1,7 @@
 import { useRouter, type Href } from 'expo-router';
 
 import type { CheckIn, Day, EnergyLevel, ScheduleItem } from '@/data/model';
-import type { ActivityPreset } from '@/storage/slices/view';
+import type { ActivityPreset } from '@/logic/forms';
 import { useChangeView } from './useViewState';
 
 /** Every way between screens, so that paths are written once. */

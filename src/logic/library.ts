@@ -26,3 +26,14 @@ export function missingStarters(activities: readonly Activity[]) {
   const names = new Set(activities.map(({ name }) => fold(name)));
   return STARTERS.filter(({ name }) => !names.has(fold(name)));
 }
+
+/** Takes out the activity that was just saved, to show it first: a new one would be at the far end, and a filter can hide any. */
+export function withSavedFirst(
+  found: readonly Activity[],
+  activities: readonly Activity[],
+  saved: { id: string; isNew: boolean } | undefined,
+) {
+  const activity = activities.find(({ id }) => id === saved?.id);
+  const justSaved = activity && (saved?.isNew || !found.includes(activity)) ? activity : undefined;
+  return { justSaved, rest: found.filter((other) => other !== justSaved) };
+}

@@ -21,11 +21,10 @@ export function rearranged<T extends Ordered>(records: readonly T[], ids: readon
   });
 }
 
-/** The two ids to rearrange to move a record one step, or null at the end of its group. */
-export function stepOrder(group: readonly { id: string }[], id: string, step: -1 | 1): string[] | null {
-  const neighbor = group[group.findIndex((record) => record.id === id) + step];
-  if (!neighbor) return null;
-  return step < 0 ? [id, neighbor.id] : [neighbor.id, id];
+/** The ids to rearrange to move a record from one place in its group to another. */
+export function movedOrder(group: readonly { id: string }[], from: number, to: number): string[] {
+  const ids = group.slice(Math.min(from, to), Math.max(from, to) + 1).map(({ id }) => id);
+  return from < to ? [...ids.slice(1), ...ids.slice(0, 1)] : [...ids.slice(-1), ...ids.slice(0, -1)];
 }
 
 /** The list without the value if it was there, and with it if it was not. */

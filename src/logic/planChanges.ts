@@ -3,7 +3,7 @@ import type { Activity, Day, Plan, Repeat, RepeatPeriod, ScheduleItem, Timing } 
 import { EVERY_DAY } from '@/data/weekdays';
 import { recordsBetween, shiftDay, weekdayOf } from './days';
 import { nextSortOrder } from './order';
-import { isRunning, itemsBetween, periodOn, periodsFrom, repeatOf, weekdaysOf } from './repeats';
+import { isRunning, itemsBetween, periodsFrom, weekdaysOfItem } from './repeats';
 
 /** One change to the plan: items to save or take out, and the repeats as they are afterwards. */
 export interface PlanChange {
@@ -65,8 +65,7 @@ const laterInRepeat = (plan: Plan, { repeatId, date }: ScheduleItem) =>
 /** Changes a repeating item on its day and all later ones. With no weekdays, its day is the last. */
 export function changeRepeat(plan: Plan, item: ScheduleItem, timing: Timing, weekdays: readonly number[]) {
   const sortOrder = placeAfterAll(plan, item.date);
-  const repeat = repeatOf(plan.repeats, item);
-  const onItsWeekday = repeat !== undefined && weekdaysOf(periodOn(repeat, item.date)).includes(weekdayOf(item.date));
+  const onItsWeekday = weekdaysOfItem(plan.repeats, item).includes(weekdayOf(item.date));
   const itemStays = weekdays.length === 0 || !isOpen(item) || !onItsWeekday;
   const stays = (other: ScheduleItem) => weekdays.includes(weekdayOf(other.date)) || (other === item && itemStays);
   const affected = [item, ...laterInRepeat(plan, item)];

@@ -6,7 +6,7 @@ import { isRunning, periodsFrom, weekdaysOf } from './repeats';
 import { timeSpan } from './schedule';
 import { counted, joined, listed } from './words';
 
-const everyWeekday = (weekdays: readonly number[]) =>
+export const everyWeekday = (weekdays: readonly number[]) =>
   weekdays.length === WEEKDAYS.length
     ? 'Every day'
     : `Every ${listed(WEEKDAYS.filter((_, weekday) => weekdays.includes(weekday)))}`;

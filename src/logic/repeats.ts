@@ -79,3 +79,9 @@ export const repeatsSince = (repeats: readonly Repeat[], first: Day): Repeat[] =
       removed: repeat.removed.filter((day) => day >= first),
     }))
     .filter(({ periods }) => periods.some(isRunning));
+
+/** The weekdays that an item repeats on. None if it does not repeat. */
+export function weekdaysOfItem(repeats: readonly Repeat[], item: ScheduleItem): number[] {
+  const repeat = repeatOf(repeats, item);
+  return weekdaysOf(repeat && periodOn(repeat, item.date));
+}

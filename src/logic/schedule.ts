@@ -1,4 +1,5 @@
-import type { ScheduleItem, Timing } from '@/data/model';
+import type { Day, ScheduleItem, Timing } from '@/data/model';
+import { longDay } from './days';
 import { bySortOrder } from './order';
 import { minutesOf, timeAt } from './times';
 
@@ -48,4 +49,9 @@ export function dayProgress(ordered: readonly ScheduleItem[]) {
     skipped: withStatus('skipped').length,
     next: withStatus('planned').slice(0, 3),
   };
+}
+
+export function statusLine(items: readonly ScheduleItem[], day: Day, today: Day): string {
+  if (items.length === 0) return longDay(day);
+  return day > today ? 'You can tick these off on the day.' : `${dayProgress(items).done} of ${items.length} done`;
 }

@@ -4,7 +4,7 @@ import { countGraphemes, splitGraphemes } from 'unicode-segmenter/grapheme';
 const LONGEST_CHARACTER = 32;
 const LONGEST_ENTRY = 10_000;
 
-const INVISIBLE = /[\u00AD\u200B-\u200F\u202A-\u202E\u2060-\u2069\uFE0E\uFE0F\uFEFF]/g;
+const INVISIBLE = /[\u00AD\u061C\u200B-\u200F\u202A-\u202E\u2060-\u2069\uFE0E\uFE0F\uFEFF]/g;
 const EDGE_SPACE = /^[\s\u200B\u2060]+|(?<![\s\u200B\u2060])[\s\u200B\u2060]+$/g;
 const ACCENTS = /[\u0300-\u036F\u064B-\u065F]/g;
 const EMOJI = /^(?:\p{Extended_Pictographic}|\p{Regional_Indicator}{2}|[\d#*]\uFE0F?\u20E3)/u;
@@ -38,6 +38,11 @@ export const plainDigits = (text: string) =>
       return String((code & 0xf) - (code >= 0x966 && code <= 0x9ef ? 6 : 0));
     })
     .trim();
+
+// A pasted emoji can bring direction marks with it. Its joiners and variation selectors are part of it, and stay.
+const DIRECTION_MARKS = /[\u061C\u200B\u200C\u200E\u200F\u202A-\u202E\u2060-\u2069\uFEFF]/g;
+
+export const tidyEmoji = (text: string) => tidy(text.replace(DIRECTION_MARKS, ''));
 
 export const isOneEmoji = (text: string) => EMOJI.test(text) && lengthOf(text) === 1;
 

@@ -1,39 +1,22 @@
 import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
 
 import { NotFound } from '@/components/layout/NotFound';
-import { forLinkedDay } from '@/components/schedule/forLinkedDay';
+import { LinkedDay } from '@/components/schedule/LinkedDay';
 import { TimingEditor } from '@/components/schedule/TimingEditor';
+import type { Day } from '@/data/model';
 import { useActivity } from '@/hooks/useLibrary';
-import { useDayItems, useScheduleActions } from '@/hooks/useSchedule';
+import { useDayItems } from '@/hooks/useSchedule';
 
-/** Times an item that is on the day, or an activity that is about to be added to it. */
-export const ItemTimePage = forLinkedDay(function ItemTime({ day }) {
+function ItemTime({ day }: { day: Day }) {
   const params = useLocalSearchParams();
-  const item = useDayItems(day).find(({ id }) => id === params.item);
-  const activity = useActivity(String(params.activity));
-  const { add, retime } = useScheduleActions();
+  // Held from the start: new weekdays can take it off this day on the way out.
+  const [item] = useState(useDayItems(day).find(({ id }) => id === params.item));
+  const activity = useActivity(item?.activityId ?? String(params.activity));
+  if (item) return <TimingEditor day={day} item={item} activity={activity} />;
+  return activity ? <TimingEditor day={day} activity={activity} /> : <NotFound reason="That item is no longer here" />;
+}
 
-  if (item) {
-    return (
-      <TimingEditor
-        name={item.nameSnapshot}
-        day={day}
-        timing={item}
-        saveLabel="Save"
-        confirmation="Time saved"
-        onSave={(timing) => retime(item, timing)}
-      />
-    );
-  }
-  if (!activity) return <NotFound reason="That item is no longer here" />;
-  return (
-    <TimingEditor
-      name={activity.name}
-      day={day}
-      timing={{ startTime: null, durationMin: activity.durationMin }}
-      saveLabel="Add to plan"
-      confirmation={`${activity.name} added`}
-      onSave={(timing) => add(day, activity, timing)}
-    />
-  );
-});
+export function ItemTimePage() {
+  return <LinkedDay page={ItemTime} />;
+}

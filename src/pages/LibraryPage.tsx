@@ -1,7 +1,6 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 
-import { Column } from '@/components/layout/Column';
+import { useGestureParts } from '@/components/gestures/useGestureParts';
 import { ListPage } from '@/components/layout/ListPage';
 import { ActivityMenu } from '@/components/library/ActivityMenu';
 import { ActivityRow } from '@/components/library/ActivityRow';
@@ -10,53 +9,82 @@ import { LibraryFilters } from '@/components/library/LibraryFilters';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { FloatingButton } from '@/components/ui/FloatingButton';
-import { Heading } from '@/components/ui/Heading';
 import type { Activity } from '@/data/model';
 import { useActivities } from '@/hooks/useLibrary';
 import { useNavigate } from '@/hooks/useNavigate';
-import { filterLibrary, isFiltering, NO_FILTER } from '@/logic/library';
-import { layoutStyles } from '@/theme/tokens';
+import { useChangeView, useViewState } from '@/hooks/useViewState';
+import { useWhileFocused } from '@/hooks/useWhileFocused';
+import { filterLibrary, isFiltering, NO_FILTER, withSavedFirst, type LibraryFilter } from '@/logic/library';
+
+const SCREENFUL = 6;
 
 export function LibraryPage() {
   const activities = useActivities();
   const navigate = useNavigate();
+  const saved = useViewState('savedActivity');
+  const changeView = useChangeView();
+  const gestures = useGestureParts();
   const [filter, setFilter] = useState(NO_FILTER);
-  const [optionsFor, setOptionsFor] = useState<Activity | null>(null);
-  const found = filterLibrary(activities, filter);
-  const firstArchived = found.find(({ archived }) => archived);
+  const [menuFor, setMenuFor] = useState<Activity | null>(null);
+  const { justSaved, rest } = withSavedFirst(filterLibrary(activities, filter), activities, saved);
+  const rows = justSaved ? [justSaved, ...rest] : rest;
+  const firstArchived = rest.find(({ archived }) => archived);
   const canReorder = !isFiltering(filter);
   const empty = activities.length === 0;
+  const add = () => navigate.newActivity();
+
+  const forgetSaved = () => saved && changeView({ savedActivity: undefined });
+  useWhileFocused(() => forgetSaved);
+
+  function onFilter(next: LibraryFilter) {
+    forgetSaved();
+    setFilter(next);
+  }
+
+  function headingOf(activity: Activity) {
+    if (activity === firstArchived) return 'Archived';
+    if (activity === justSaved) return 'Just saved';
+    return justSaved !== undefined && activity === rest[0] && 'Your activities';
+  }
 
   return (
-    <View style={layoutStyles.fill}>
+    <>
       <ListPage
         title="Library"
         actions={
           activities.length > 1 && (
-            <Button variant="header" icon="swap-vertical" disabled={!canReorder} onPress={navigate.reorderLibrary}>
+            <Button
+              variant="header"
+              icon="swap-vertical"
+              disabled={!canReorder || activities.filter(({ archived }) => !archived).length < 2}
+              onPress={navigate.reorderLibrary}
+            >
               Reorder
             </Button>
           )
         }
-        data={found}
-        screenful={7}
+        // Rows drawn before the gesture code is here would be mounted again inside it, and lose focus.
+        data={gestures.module || gestures.failed ? rows : []}
         dataKey={filter}
-        renderItem={({ item: activity }) => (
-          <Column>
-            {activity === firstArchived && <Heading>Archived</Heading>}
-            <ActivityRow activity={activity} onOptions={setOptionsFor} />
-          </Column>
-        )}
+        screenful={SCREENFUL}
+        scrollToTopOn={justSaved && saved}
+        renderItem={({ item }) => <ActivityRow activity={item} heading={headingOf(item)} onOpenMenu={setMenuFor} />}
+        floating={!empty && <FloatingButton label="Add activity" icon="add" onPress={add} />}
       >
-        {empty ? <EmptyLibrary /> : <LibraryFilters filter={filter} found={found.length} onChange={setFilter} />}
-        {!empty && found.length === 0 && (
+        {empty ? (
+          <EmptyLibrary onAdd={add} />
+        ) : (
+          <LibraryFilters filter={filter} found={rows.length} onChange={onFilter} />
+        )}
+        {!empty && rows.length === 0 && (
           <EmptyState title="No activities match">
-            <Button onPress={() => setFilter(NO_FILTER)}>Show all</Button>
+            <Button onPress={() => onFilter(NO_FILTER)}>Show all</Button>
           </EmptyState>
         )}
       </ListPage>
-      {!empty && <FloatingButton label="Add activity" icon="add" onPress={() => navigate.newActivity()} />}
-      {optionsFor && <ActivityMenu activity={optionsFor} canReorder={canReorder} onClose={() => setOptionsFor(null)} />}
-    </View>
+      {menuFor && (
+        <ActivityMenu activity={menuFor} canReorder={canReorder && !justSaved} onClose={() => setMenuFor(null)} />
+      )}
+    </>
   );
 }

@@ -1,8 +1,6 @@
-import { useLocalSearchParams } from 'expo-router';
-
 import { ActivityEditor } from '@/components/library/ActivityEditor';
-import { readLevel } from '@/logic/forms';
+import { useHandedOver } from '@/hooks/useViewState';
 
 export function NewActivityPage() {
-  return <ActivityEditor level={readLevel(useLocalSearchParams().level)} />;
+  return <ActivityEditor preset={useHandedOver('activityPreset')} />;
 }

@@ -1,9 +1,10 @@
 import { ReorderList } from '@/components/gestures/ReorderList';
-import { forLinkedDay } from '@/components/schedule/forLinkedDay';
+import { LinkedDay } from '@/components/schedule/LinkedDay';
+import type { Day } from '@/data/model';
 import { useDayItems, useScheduleActions } from '@/hooks/useSchedule';
 import { reorderableGroups } from '@/logic/schedule';
 
-export const ReorderDayPage = forLinkedDay(function ReorderDay({ day }) {
+function ReorderDay({ day }: { day: Day }) {
   const { reorder } = useScheduleActions();
   const groups = reorderableGroups(useDayItems(day)).map(({ title, entries }) => ({
     title,
@@ -12,9 +13,13 @@ export const ReorderDayPage = forLinkedDay(function ReorderDay({ day }) {
   return (
     <ReorderList
       title="Reorder the day"
-      subtitle="Drag a handle or use the arrows. Items at different times stay in time order."
+      subtitle="Tap one and use the arrows, or drag its handle. Items at different times stay in time order."
       groups={groups}
       onReorder={(ids) => reorder(day, ids)}
     />
   );
-});
+}
+
+export function ReorderDayPage() {
+  return <LinkedDay page={ReorderDay} />;
+}

@@ -7,7 +7,7 @@ export function ReorderLibraryPage() {
   return (
     <ReorderList
       title="Reorder activities"
-      subtitle="Drag a handle or use the arrows. When scores are equal, the higher one is suggested first."
+      subtitle="Tap one and use the arrows, or drag its handle. When scores are equal, the higher one is suggested first."
       groups={[{ entries }]}
       onReorder={reorder}
     />

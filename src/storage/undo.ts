@@ -30,6 +30,8 @@ export const undoSlice = createSlice({
 
 export const { undoOffered, undone, screenLeft } = undoSlice.actions;
 
+const differ = (a: Records, b: Records) => RECORD_SLICES.some((slice) => a[slice] !== b[slice]);
+
 /** Makes a change, and offers to take it back. Records never change in place, so keeping the old ones costs nothing. */
 export const undoable =
   (message: string, change: () => unknown, { onNextScreen = false } = {}): Thunk =>
@@ -37,7 +39,7 @@ export const undoable =
     const state = getState();
     const before = Object.fromEntries(RECORD_SLICES.map((slice) => [slice, state[slice]])) as Records;
     change();
-    dispatch(undoOffered({ message, before, onNextScreen }));
+    if (differ(before, getState())) dispatch(undoOffered({ message, before, onNextScreen }));
   };
 
 /** Puts the old records back on Undo, and withdraws the offer at any other change to them. */
@@ -49,5 +51,5 @@ export const withUndo =
     const next = reducer(state, action);
     if (!state?.undo) return next;
     if (undone.match(action)) return { ...next, ...state.undo.before };
-    return RECORD_SLICES.some((slice) => next[slice] !== state[slice]) ? { ...next, undo: null } : next;
+    return differ(state, next) ? { ...next, undo: null } : next;
   };

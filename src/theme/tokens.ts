@@ -69,11 +69,12 @@ export const layoutStyles = StyleSheet.create({
 
 /** A title starts large. Doubled, one word of it would not fit across a small phone. */
 export const MAX_TITLE_SCALE = 1.7;
-const titleSize = (points: number) =>
-  Platform.OS === 'web' ? (`min(${textSize(points)}, ${points * MAX_TITLE_SCALE}px)` as unknown as number) : points;
+/** For text that also sets `maxFontSizeMultiplier`, which a browser ignores. */
+export const cappedTextSize = (points: number, maxScale: number) =>
+  Platform.OS === 'web' ? (`min(${textSize(points)}, ${points * maxScale}px)` as unknown as number) : points;
 
 export const textStyles = StyleSheet.create({
-  title: { fontSize: titleSize(26), fontWeight: '800' },
+  title: { fontSize: cappedTextSize(26, MAX_TITLE_SCALE), fontWeight: '800' },
   section: { fontSize: textSize(20), fontWeight: '800' },
   row: { fontSize: textSize(17), fontWeight: '700' },
   body: { fontSize: textSize(16) },

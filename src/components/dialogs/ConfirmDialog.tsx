@@ -1,40 +1,20 @@
-import type { ReactNode } from 'react';
+import { MenuDialog, type MenuProps } from './MenuDialog';
 
-import { AppText } from '@/components/ui/AppText';
-import { Button } from '@/components/ui/Button';
-import { Dialog } from './Dialog';
-
-/** What is asked before something is lost. */
-export interface Confirmation {
-  title: string;
-  emphasis?: string;
-  detail: string;
+type Props = Pick<MenuProps, 'title' | 'emphasis' | 'detail' | 'children'> & {
   cancelLabel: string;
   confirmLabel: string;
+  onCancel: () => void;
   onConfirm: () => void;
-}
+};
 
-type Props = Confirmation & { onCancel: () => void; children?: ReactNode };
-
-/** The safe choice is the pill and the destructive one is red text. */
-export function ConfirmContent({ emphasis, detail, cancelLabel, confirmLabel, onCancel, onConfirm, children }: Props) {
+/** Asks before something is lost. */
+export function ConfirmDialog({ cancelLabel, confirmLabel, onCancel, onConfirm, ...words }: Props) {
   return (
-    <>
-      {emphasis && <AppText variant="strong">{emphasis}</AppText>}
-      <AppText>{detail}</AppText>
-      {children}
-      <Button onPress={onCancel}>{cancelLabel}</Button>
-      <Button variant="danger" onPress={onConfirm}>
-        {confirmLabel}
-      </Button>
-    </>
-  );
-}
-
-export function ConfirmDialog(props: Props) {
-  return (
-    <Dialog title={props.title} onClose={props.onCancel}>
-      <ConfirmContent {...props} />
-    </Dialog>
+    <MenuDialog
+      {...words}
+      items={[{ label: confirmLabel, danger: true, keepOpen: true, onPress: onConfirm }]}
+      closeLabel={cancelLabel}
+      onClose={onCancel}
+    />
   );
 }

@@ -1,53 +1,56 @@
-import { useState } from 'react';
+import type { ReactNode } from 'react';
 
+import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import type { IconName } from '@/components/ui/Icon';
-import { useAnnounce } from '@/hooks/useAnnouncements';
-import { joined } from '@/logic/words';
-import { ConfirmContent, type Confirmation } from './ConfirmDialog';
 import { Dialog } from './Dialog';
 
 export interface MenuItem {
   label: string;
-  icon: IconName;
+  icon?: IconName;
+  danger?: boolean;
+  /** For an item that leads to a question in the same dialog. */
+  keepOpen?: boolean;
   onPress: () => void;
 }
 
-type Props = { title: string; options: (MenuItem | false)[]; removal: Confirmation; onClose: () => void };
+export type MenuProps = {
+  title: string;
+  emphasis?: string;
+  detail?: string;
+  items: (MenuItem | false)[];
+  closeLabel?: string;
+  onClose: () => void;
+  children?: ReactNode;
+};
 
-/** A row's menu. Removing asks in the same dialog, as iOS can fail to open one while another closes. */
-export function MenuDialog({ title, options, removal, onClose }: Props) {
-  const [asking, setAsking] = useState(false);
-  useAnnounce(asking && joined([removal.title, removal.emphasis, removal.detail], ' '));
-  if (asking) {
-    return (
-      <Dialog title={removal.title} onClose={onClose}>
-        <ConfirmContent {...removal} onCancel={onClose} />
-      </Dialog>
-    );
-  }
+/** A dialog of choices. The safe one is the pill, and a destructive one is red text. */
+export function MenuDialog({ title, emphasis, detail, items, closeLabel, onClose, children }: MenuProps) {
+  const safe = <Button onPress={onClose}>{closeLabel ?? 'Close'}</Button>;
   return (
     <Dialog title={title} onClose={onClose}>
-      {options.map(
-        (option) =>
-          option && (
+      {emphasis ? <AppText variant="strong">{emphasis}</AppText> : null}
+      {detail ? <AppText>{detail}</AppText> : null}
+      {children}
+      {/* A question's safe answer comes first, and so takes the keyboard's focus. */}
+      {closeLabel && safe}
+      {items.map(
+        (item) =>
+          item && (
             <Button
-              key={option.label}
-              variant="outline"
-              icon={option.icon}
+              key={item.label}
+              variant={item.danger ? 'danger' : 'outline'}
+              icon={item.icon}
               onPress={() => {
-                onClose();
-                option.onPress();
+                if (!item.keepOpen) onClose();
+                item.onPress();
               }}
             >
-              {option.label}
+              {item.label}
             </Button>
           ),
       )}
-      <Button variant="danger" icon="trash-outline" onPress={() => setAsking(true)}>
-        {removal.confirmLabel}
-      </Button>
-      <Button onPress={onClose}>Close</Button>
+      {!closeLabel && safe}
     </Dialog>
   );
 }

@@ -1,14 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { moveMenuItems } from '@/components/dialogs/moveMenuItems';
-import { AppText } from '@/components/ui/AppText';
 import { Emoji } from '@/components/ui/Emoji';
-import { IconButton } from '@/components/ui/IconButton';
-import { ListItemFrame } from '@/components/ui/ListItemFrame';
-import { gap, sizes } from '@/theme/tokens';
+import { Icon } from '@/components/ui/Icon';
+import { ListItem } from '@/components/ui/ListItem';
 
-interface Entry {
+export interface ReorderEntry {
   id: string;
   emoji: string;
   name: string;
@@ -16,39 +12,26 @@ interface Entry {
 
 export interface ReorderGroup {
   title?: string;
-  entries: readonly Entry[];
+  entries: readonly ReorderEntry[];
 }
 
-type Props = { entry: Entry; group: readonly Entry[]; handle: ReactNode; onReorder: (ids: string[]) => void };
+type Props = ReorderEntry & { chosen: boolean; handle: ReactNode; onChoose: (id: string) => void };
 
-export function ReorderRow({ entry, group, handle, onReorder }: Props) {
-  const moves = moveMenuItems(group, entry.id, onReorder);
+export function ReorderRow({ id, emoji, name, chosen, handle, onChoose }: Props) {
   return (
-    <ListItemFrame>
-      <View style={styles.name}>
-        {handle}
-        <Emoji>{entry.emoji}</Emoji>
-        <AppText variant="row" style={styles.words}>
-          {entry.name}
-        </AppText>
-      </View>
-      {(['up', 'down'] as const).map((way, index) => {
-        const move = moves[index];
-        return (
-          <IconButton
-            key={way}
-            icon={`arrow-${way}`}
-            label={`Move ${entry.name} ${way}`}
-            disabled={!move}
-            onPress={() => move && move.onPress()}
-          />
-        );
-      })}
-    </ListItemFrame>
+    <ListItem
+      role="radio"
+      checked={chosen}
+      variant={chosen ? 'ticked' : 'plain'}
+      title={name}
+      left={
+        <>
+          <Icon name={chosen ? 'checkmark-circle' : 'ellipse-outline'} color="accent" />
+          <Emoji>{emoji}</Emoji>
+        </>
+      }
+      actions={handle}
+      onPress={() => onChoose(id)}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  name: { flexGrow: 1, flexBasis: sizes.rowText, maxWidth: '100%', flexDirection: 'row', alignItems: 'center' },
-  words: { padding: gap.sm },
-});

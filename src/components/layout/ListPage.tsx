@@ -1,6 +1,7 @@
-import { useDeferredValue, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useDeferredValue, useRef, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View, type ScrollViewProps } from 'react-native';
 
+import { useWhileFocused } from '@/hooks/useWhileFocused';
 import { gap, layoutStyles, sizes } from '@/theme/tokens';
 import { KeyboardAwareScrollView } from './keyboard';
 import { PageFooter } from './PageFooter';
@@ -12,25 +13,33 @@ type Props<Item> = PageHeaderProps & {
   renderItem: (info: { item: Item }) => ReactElement;
   /** How many rows fill a phone's screen. */
   screenful: number;
-  /** The search or the day that gave this data. When it changes, the list returns to its top and draws that first. */
+  /** The search or the day that gave this data. When it changes, the first screenful is drawn before the rest. */
   dataKey: unknown;
+  /** The list returns to its top whenever this is given anew. */
+  scrollToTopOn?: unknown;
   /** What stands between the title and the list. */
   children?: ReactNode;
   below?: ReactElement;
   floating?: ReactNode;
   status?: ReactNode;
+  footer?: ReactNode;
 };
 
 const renderScrollView = (props: ScrollViewProps) => <KeyboardAwareScrollView {...props} bottomOffset={gap.sm} />;
 
 /** A screen for a list that can be hundreds long. It draws only the rows near the view. */
 export function ListPage<Item extends { id: string }>(props: Props<Item>) {
-  const { data, renderItem, screenful, dataKey, children, below, floating, status, title, subtitle, back, actions } =
-    props;
+  const { data, renderItem, screenful, dataKey, scrollToTopOn, children, below, floating, status, footer } = props;
+  const { title, subtitle, back, actions } = props;
   const list = useRef<FlatList<Item>>(null);
   const { minHeight, handlers } = useSteadyScroll();
   const settled = useDeferredValue(dataKey, null) === dataKey;
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [dataKey]);
+  const scrolledFor = useRef<unknown>(undefined);
+  useWhileFocused(() => {
+    if (scrollToTopOn && scrollToTopOn !== scrolledFor.current)
+      list.current?.scrollToOffset({ offset: 0, animated: false });
+    scrolledFor.current = scrollToTopOn;
+  }, scrollToTopOn);
   return (
     <View style={layoutStyles.fill}>
       <View style={layoutStyles.fill}>
@@ -56,7 +65,9 @@ export function ListPage<Item extends { id: string }>(props: Props<Item>) {
         />
         {floating}
       </View>
-      <PageFooter atScreenEdge={back === true} status={status} />
+      <PageFooter atScreenEdge={back === true} status={status}>
+        {footer}
+      </PageFooter>
     </View>
   );
 }

@@ -10,6 +10,8 @@ import { Row } from './Row';
 
 export type PageHeaderProps = {
   title: string;
+  /** For a title that the person typed, which must stay out of a browser's history. */
+  windowTitle?: string;
   subtitle?: string;
   back?: true;
   /** Stands opposite Back. */
@@ -18,8 +20,8 @@ export type PageHeaderProps = {
   actions?: ReactNode;
 };
 
-export function PageHeader({ title, subtitle, back, link, picture, actions }: PageHeaderProps) {
-  const heading = useHeadingFocus(title);
+export function PageHeader({ title, windowTitle = title, subtitle, back, link, picture, actions }: PageHeaderProps) {
+  const heading = useHeadingFocus(windowTitle);
   const navigate = useNavigate();
   return (
     <View>

@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { DiscardDialog } from '@/components/dialogs/DiscardDialog';
 import { Deferred } from '@/components/layout/Deferred';
 import { Page } from '@/components/layout/Page';
@@ -12,37 +14,50 @@ import { CATEGORIES } from '@/data/categories';
 import { DEFAULT_EMOJI } from '@/data/defaults';
 import { LEVEL_ORDER, LEVELS } from '@/data/levels';
 import { LIMITS } from '@/data/limits';
-import type { Activity, EnergyLevel } from '@/data/model';
+import type { Activity } from '@/data/model';
 import { useForm } from '@/hooks/useForm';
-import { useLibraryActions } from '@/hooks/useLibrary';
+import { useActivities, useLibraryActions } from '@/hooks/useLibrary';
 import { useNavigate } from '@/hooks/useNavigate';
-import { activityForm, DURATION_HINT, readActivity, readDuration, validateActivity } from '@/logic/forms';
+import { useChangeView } from '@/hooks/useViewState';
+import { activityForm, readActivity, readDuration, validateActivity, type ActivityPreset } from '@/logic/forms';
 import { toggled } from '@/logic/order';
 import { isTooLong } from '@/logic/suggestions';
 import { listed } from '@/logic/words';
+import { ActivityRepeats, ArchivedNotice } from './ActivityStatus';
 import { DeleteActivity } from './DeleteActivity';
+import { DurationField } from './DurationField';
+import { SuggestSwitch } from './SuggestSwitch';
 
-/** `level` is the one that an empty list of suggestions asked for. */
-type Props = { activity?: Activity; level?: EnergyLevel };
+type Props = { activity?: Activity; preset?: ActivityPreset };
 
 const FIELD_NAMES: Record<string, string> = { energyLevels: 'energy levels' };
 const TOO_LONG = `Over ${LEVELS.overwhelmed.maxMinutes} minutes, so it will not be suggested when you are overwhelmed.`;
 
-export function ActivityEditor({ activity, level }: Props) {
+export function ActivityEditor({ activity, preset }: Props) {
   const navigate = useNavigate();
+  const changeView = useChangeView();
   const { add, change } = useLibraryActions();
+  // As they were on opening, so that the activity is not its own twin once it is saved.
+  const [library] = useState(useActivities());
+
+  function moveOn(id: string) {
+    if (preset?.day) return navigate.newItem(preset.day, id, 'replace');
+    showToast('Activity saved');
+    if (preset?.level) return navigate.back();
+    changeView({ savedActivity: { id, isNew: !activity } });
+    navigate.library();
+  }
+
   const form = useForm({
-    initialValues: activityForm(activity ?? { energyLevels: level && [level] }),
-    validate: validateActivity,
+    initialValues: activityForm(activity ?? { name: preset?.name, energyLevels: preset?.level && [preset.level] }),
+    validate: (values) => validateActivity(values, library, activity),
     onSubmit(values, finish) {
-      if (!finish(activity ? void change(activity.id, readActivity(values)) : add(readActivity(values)).refusal))
-        return;
-      if (level) navigate.back();
-      else navigate.library();
-      showToast('Activity saved');
+      if (activity) change(activity.id, readActivity(values));
+      const outcome = activity ? { added: [activity] } : add(readActivity(values));
+      if (finish(outcome.refusal) && outcome.added?.[0]) moveOn(outcome.added[0].id);
     },
   });
-  const { values, errors, textField, set } = form;
+  const { values, errors, textField, control, set, pageRef } = form;
   const wrong = Object.keys(errors).map((name) => FIELD_NAMES[name] ?? name);
   const tooLong = isTooLong(readDuration(values.duration) ?? null, 'overwhelmed');
 
@@ -54,6 +69,7 @@ export function ActivityEditor({ activity, level }: Props) {
   return (
     <Page
       back
+      ref={pageRef}
       title={activity ? 'Edit activity' : 'New activity'}
       footer={
         <>
@@ -62,6 +78,7 @@ export function ActivityEditor({ activity, level }: Props) {
         </>
       }
     >
+      {activity?.archived && <ArchivedNotice id={activity.id} />}
       <Card>
         <TextField label="Name" limit={LIMITS.name} {...textField('name')} />
         <TextField
@@ -78,16 +95,12 @@ export function ActivityEditor({ activity, level }: Props) {
           options={LEVEL_ORDER}
           labelOf={(option) => LEVELS[option].label}
           chosen={values.energyLevels}
-          error={errors.energyLevels}
+          {...control('energyLevels')}
           onChoose={(option) => set('energyLevels', toggled(values.energyLevels, option))}
         />
         <SwitchRow label="Outdoor" value={values.outdoor} onValueChange={() => set('outdoor', !values.outdoor)} />
-        <TextField
-          label="Duration in minutes"
-          hint={tooLong ? TOO_LONG : DURATION_HINT}
-          inputMode="numeric"
-          {...textField('duration')}
-        />
+        <DurationField hint={tooLong ? TOO_LONG : undefined} {...textField('duration')} />
+        <SuggestSwitch value={values.suggest} onValueChange={(suggest) => set('suggest', suggest)} />
       </Card>
       <Deferred>
         <Card>
@@ -99,6 +112,7 @@ export function ActivityEditor({ activity, level }: Props) {
             onChoose={(option) => set('category', option)}
           />
         </Card>
+        {activity && <ActivityRepeats id={activity.id} />}
         {activity && <DeleteActivity activity={activity} onDeleted={onDeleted} />}
       </Deferred>
       <DiscardDialog guard={form.guard} />

@@ -1,17 +1,22 @@
-import { memo } from 'react';
-
 import { useGestureParts } from '@/components/gestures/useGestureParts';
+import { Column } from '@/components/layout/Column';
 import { Button } from '@/components/ui/Button';
+import { Heading } from '@/components/ui/Heading';
 import { IconButton } from '@/components/ui/IconButton';
-import { ListItemFrame } from '@/components/ui/ListItemFrame';
 import type { Activity } from '@/data/model';
 import { useLibraryActions, useToggleArchived } from '@/hooks/useLibrary';
 import { useNavigate } from '@/hooks/useNavigate';
-import { ActivitySummary } from './ActivitySummary';
+import { layoutStyles } from '@/theme/tokens';
+import { ActivityItem } from './ActivityItem';
 
-type Props = { activity: Activity; onOptions: (activity: Activity) => void };
+type Props = {
+  activity: Activity;
+  /** For the first activity of a section. */
+  heading: string | false;
+  onOpenMenu: (activity: Activity) => void;
+};
 
-export const ActivityRow = memo(function ActivityRow({ activity, onOptions }: Props) {
+export function ActivityRow({ activity, heading, onOpenMenu }: Props) {
   const { id, name, favorite, archived } = activity;
   const { module: gestures } = useGestureParts();
   const { change } = useLibraryActions();
@@ -19,28 +24,39 @@ export const ActivityRow = memo(function ActivityRow({ activity, onOptions }: Pr
   const navigate = useNavigate();
 
   const row = (
-    <ListItemFrame>
-      <ActivitySummary activity={activity} onPress={() => navigate.activity(id)} />
-      {archived ? (
-        <Button variant="text" label={`Restore ${name}`} onPress={() => toggleArchived(activity)}>
-          Restore
-        </Button>
-      ) : (
-        <IconButton
-          role="checkbox"
-          label={`Favorite: ${name}`}
-          checked={favorite}
-          icon={favorite ? 'heart' : 'heart-outline'}
-          onPress={() => change(id, { favorite: !favorite })}
-        />
-      )}
-      <IconButton icon="ellipsis-vertical" label={`Options for ${name}`} onPress={() => onOptions(activity)} />
-    </ListItemFrame>
+    <ActivityItem
+      activity={activity}
+      onPress={() => navigate.activity(id)}
+      actions={
+        <>
+          {archived ? (
+            <Button variant="text" label={`Restore ${name}`} onPress={() => toggleArchived(activity)}>
+              Restore
+            </Button>
+          ) : (
+            <IconButton
+              role="checkbox"
+              label={`Favorite: ${name}`}
+              checked={favorite}
+              icon={favorite ? 'heart' : 'heart-outline'}
+              onPress={() => change(id, { favorite: !favorite })}
+            />
+          )}
+          <IconButton icon="ellipsis-vertical" label={`Options for ${name}`} onPress={() => onOpenMenu(activity)} />
+        </>
+      }
+    />
   );
-  if (archived || !gestures) return row;
   return (
-    <gestures.SwipeableRow label="Archive" onSwiped={() => toggleArchived(activity)}>
-      {row}
-    </gestures.SwipeableRow>
+    <Column style={layoutStyles.listGap}>
+      {heading && <Heading>{heading}</Heading>}
+      {archived || !gestures ? (
+        row
+      ) : (
+        <gestures.SwipeableRow label="Archive" onSwiped={() => toggleArchived(activity)}>
+          {row}
+        </gestures.SwipeableRow>
+      )}
+    </Column>
   );
-});
+}

@@ -1,24 +1,21 @@
 import { useState } from 'react';
 
-import { ConfirmDialog } from '@/components/dialogs/ConfirmDialog';
+import { MenuDialog } from '@/components/dialogs/MenuDialog';
 import { Button } from '@/components/ui/Button';
 import type { Activity } from '@/data/model';
-import { useDeleteConfirmation } from './useDeleteConfirmation';
+import { useDeleteDialog } from './useDeleteDialog';
 
 type Props = { activity: Activity; onDeleted: () => void };
 
 export function DeleteActivity({ activity, onDeleted }: Props) {
   const [asking, setAsking] = useState(false);
-  const question = useDeleteConfirmation(activity, () => {
-    setAsking(false);
-    onDeleted();
-  });
+  const question = useDeleteDialog(activity, onDeleted);
   return (
     <>
       <Button variant="danger" icon="trash-outline" onPress={() => setAsking(true)}>
         Delete activity
       </Button>
-      {asking && <ConfirmDialog {...question} onCancel={() => setAsking(false)} />}
+      {asking && <MenuDialog {...question} onClose={() => setAsking(false)} />}
     </>
   );
 }

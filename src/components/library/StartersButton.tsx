@@ -13,7 +13,7 @@ export function StartersButton() {
   function onPress() {
     const outcome = addStarters();
     setRefusal(outcome.refusal);
-    if (outcome.added) showToast(`${counted(outcome.added, 'starter activity', 'starter activities')} added`);
+    if (outcome.added) showToast(`${counted(outcome.added.length, 'starter activity', 'starter activities')} added`);
   }
 
   return (

@@ -1,51 +1,57 @@
-import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Row } from '@/components/layout/Row';
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
-import { Button } from '@/components/ui/Button';
 import { CheckboxIcon } from '@/components/ui/CheckboxIcon';
 import { Emoji } from '@/components/ui/Emoji';
+import { Heading } from '@/components/ui/Heading';
 import { IconButton } from '@/components/ui/IconButton';
-import { ListItemButton, ListItemFrame, ListItemText } from '@/components/ui/ListItemFrame';
+import { ListItem } from '@/components/ui/ListItem';
 import type { ScheduleItem } from '@/data/model';
 import { useScheduleActions } from '@/hooks/useSchedule';
+import { useUndoable } from '@/hooks/useUndo';
 import { timeSpan } from '@/logic/schedule';
 import { joined, shortMinutes, spokenMinutes } from '@/logic/words';
-import { gap } from '@/theme/tokens';
-import { StarRating } from './StarRating';
-
-export type ItemDialog = { kind: 'options' | 'untick'; item: ScheduleItem };
+import { layoutStyles, scaledSize, sizes } from '@/theme/tokens';
 
 type Props = {
   item: ScheduleItem;
+  /** For the first item of a section. */
+  heading: string | undefined;
   overlaps: boolean;
   inFuture: boolean;
-  starsOpen: boolean;
-  onStars: (id: string | null) => void;
-  onOpenDialog: (dialog: ItemDialog) => void;
+  onRate: (id: string | null) => void;
+  onOpenMenu: (item: ScheduleItem) => void;
 };
 
-export const ItemRow = memo(function ItemRow({ item, overlaps, inFuture, starsOpen, onStars, onOpenDialog }: Props) {
-  const { setStatus, rate } = useScheduleActions();
+export function ItemRow({ item, heading, overlaps, inFuture, onRate, onOpenMenu }: Props) {
+  const { setStatus } = useScheduleActions();
+  const undoable = useUndoable();
   const { id, nameSnapshot: name, startTime, durationMin, rating } = item;
   const done = item.status === 'done';
   const skipped = item.status === 'skipped' && 'Skipped';
-  const detail = joined([startTime ? timeSpan(item) : shortMinutes(durationMin), skipped], ' · ');
+  const detail = joined(
+    [startTime ? timeSpan(item) : shortMinutes(durationMin), skipped || (item.wasSkipped && 'Done')],
+    ' · ',
+  );
 
   function onTick() {
-    if (rating !== null) return onOpenDialog({ kind: 'untick', item });
-    setStatus(item, done ? 'planned' : 'done');
-    if (!done) onStars(id);
+    onRate(done ? null : id);
+    if (done) undoable(`${name} unticked`, () => setStatus(item, item.wasSkipped ? 'skipped' : 'planned'));
+    else if (skipped) undoable(`${name} was skipped, and is now done`, () => setStatus(item, 'done'));
+    else setStatus(item, 'done');
   }
 
   return (
-    <ListItemFrame ticked={done}>
-      <ListItemButton
+    <>
+      {heading && <Heading style={layoutStyles.listGap}>{heading}</Heading>}
+      <ListItem
         role="checkbox"
         checked={done}
         locked={inFuture && !done}
+        variant={done ? 'ticked' : 'plain'}
+        title={name}
+        titleStyle={skipped && styles.skipped}
         label={joined([
           name,
           timeSpan(item),
@@ -54,51 +60,53 @@ export const ItemRow = memo(function ItemRow({ item, overlaps, inFuture, starsOp
           overlaps && 'Overlaps',
         ])}
         onPress={onTick}
-        style={styles.body}
+        style={layoutStyles.listGap}
+        left={
+          <>
+            {(done || !inFuture) && <CheckboxIcon ticked={done} />}
+            <Emoji>{item.emojiSnapshot}</Emoji>
+          </>
+        }
+        actions={
+          <>
+            {done && (
+              <IconButton
+                icon={rating === null ? 'star-outline' : 'star'}
+                caption={rating === null ? 'Rate' : String(rating)}
+                label={rating === null ? `Rate ${name}` : `${name} is rated ${rating} of 5`}
+                onPress={() => onRate(id)}
+                style={styles.rate}
+              />
+            )}
+            <IconButton
+              icon="ellipsis-vertical"
+              label={`Options for ${name}`}
+              onPress={() => onOpenMenu(item)}
+              style={!done && styles.roomForRate}
+            />
+          </>
+        }
       >
-        {(done || !inFuture) && <CheckboxIcon ticked={done} />}
-        <Emoji>{item.emojiSnapshot}</Emoji>
-        <ListItemText>
-          <AppText variant="row" style={skipped && styles.skipped}>
-            {name}
+        {detail !== '' && (
+          <AppText variant="tag" color="secondary">
+            {detail}
           </AppText>
-          <Row style={styles.details}>
-            {detail !== '' && (
-              <AppText variant="tag" color="secondary">
-                {detail}
-              </AppText>
-            )}
-            {overlaps && (
-              <Badge warning icon="warning">
-                Overlaps
-              </Badge>
-            )}
-          </Row>
-        </ListItemText>
-      </ListItemButton>
-      {done && (
-        <Button
-          repeats
-          variant="text"
-          label={rating === null ? `Rate ${name}` : `${name} is rated ${rating} of 5`}
-          expanded={starsOpen}
-          onPress={() => onStars(starsOpen ? null : id)}
-        >
-          {rating === null ? 'Rate' : `★ ${rating}`}
-        </Button>
-      )}
-      <IconButton
-        icon="ellipsis-vertical"
-        label={`Options for ${name}`}
-        onPress={() => onOpenDialog({ kind: 'options', item })}
-      />
-      {done && starsOpen && <StarRating name={name} rating={rating} onRate={(stars) => rate(item, stars)} />}
-    </ListItemFrame>
+        )}
+        {overlaps && (
+          <Badge warning icon="warning">
+            Overlaps
+          </Badge>
+        )}
+      </ListItem>
+    </>
   );
-});
+}
+
+const RATE_WIDTH = scaledSize(sizes.target);
 
 const styles = StyleSheet.create({
-  body: { paddingRight: 0 },
-  details: { rowGap: 0, columnGap: gap.xs },
   skipped: { textDecorationLine: 'line-through' },
+  rate: { width: RATE_WIDTH },
+  // A name then wraps the same way before and after its tick, so no row changes height.
+  roomForRate: { marginLeft: RATE_WIDTH },
 });

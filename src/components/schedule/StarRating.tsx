@@ -1,29 +1,49 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Row } from '@/components/layout/Row';
+import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { RATINGS } from '@/data/limits';
+import type { ScheduleItem } from '@/data/model';
+import { useAnnounce } from '@/hooks/useAnnouncements';
+import { useScheduleActions } from '@/hooks/useSchedule';
 import { counted } from '@/logic/words';
+import { layoutStyles, sizes } from '@/theme/tokens';
 
-type Props = { name: string; rating: number | null; onRate: (rating: number) => void };
+type Props = { item: ScheduleItem };
 
-export function StarRating({ name, rating, onRate }: Props) {
+export function StarRating({ item }: Props) {
+  const { nameSnapshot: name, rating } = item;
+  const { rate } = useScheduleActions();
+  useAnnounce(`Stars for ${name} are at the bottom of the screen.`);
   return (
-    <Row role="radiogroup" aria-label={`Rating for ${name}`} style={styles.stars}>
-      {RATINGS.map((stars) => (
+    <View style={[layoutStyles.column, styles.bar]}>
+      <AppText variant="tag" style={styles.question}>{`How was ${name}?`}</AppText>
+      <View style={styles.row}>
+        <View role="radiogroup" aria-label={`Rating for ${name}`} style={styles.row}>
+          {RATINGS.map((stars) => (
+            <IconButton
+              key={stars}
+              role="radio"
+              label={counted(stars, 'star')}
+              checked={stars === rating}
+              icon={stars <= (rating ?? 0) ? 'star' : 'star-outline'}
+              onPress={() => rate(item, stars)}
+            />
+          ))}
+        </View>
         <IconButton
-          key={stars}
-          role="radio"
-          label={counted(stars, 'star')}
-          checked={stars === rating}
-          icon={stars <= (rating ?? 0) ? 'star' : 'star-outline'}
-          onPress={() => onRate(stars)}
+          icon="close-circle-outline"
+          label="Clear the rating"
+          disabled={rating === null}
+          onPress={() => rate(item, null)}
         />
-      ))}
-    </Row>
+      </View>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  stars: { width: '100%', justifyContent: 'center', gap: 0 },
+  bar: { minHeight: sizes.statusBar, alignItems: 'center', justifyContent: 'flex-end', paddingVertical: 0 },
+  question: { textAlign: 'center' },
+  row: { flexDirection: 'row' },
 });

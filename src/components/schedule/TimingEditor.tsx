@@ -1,100 +1,110 @@
-import { StyleSheet } from 'react-native';
+import { useState } from 'react';
 
 import { DiscardDialog } from '@/components/dialogs/DiscardDialog';
+import { MenuDialog } from '@/components/dialogs/MenuDialog';
 import { Page } from '@/components/layout/Page';
-import { Row } from '@/components/layout/Row';
+import { DurationField } from '@/components/library/DurationField';
+import { SuggestSwitch } from '@/components/library/SuggestSwitch';
 import { showToast } from '@/components/toast/showToast';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ErrorText } from '@/components/ui/ErrorText';
-import { TextField } from '@/components/ui/TextField';
-import type { Day, Timing } from '@/data/model';
-import { useAnnounceChanges } from '@/hooks/useAnnouncements';
+import type { Activity, Day, ScheduleItem } from '@/data/model';
 import { useForm } from '@/hooks/useForm';
+import { useLibraryActions } from '@/hooks/useLibrary';
 import { useNavigate } from '@/hooks/useNavigate';
-import { longDay } from '@/logic/days';
-import { DURATION_HINT, readTiming, timingForm, validateTiming } from '@/logic/forms';
-import { nudgeTime, readTime, twelveHourTime } from '@/logic/times';
-import { spokenMinutes } from '@/logic/words';
+import { useRepeats, useScheduleActions } from '@/hooks/useSchedule';
+import { useUndoable } from '@/hooks/useUndo';
+import { longDay, shortDay } from '@/logic/days';
+import { readTiming, timingForm, validateTiming, type TimingForm } from '@/logic/forms';
+import type { Scope } from '@/logic/planChanges';
+import { weekdaysOfItem } from '@/logic/repeats';
+import { repeatHint } from '@/logic/repeatWords';
+import { RepeatField } from './RepeatField';
+import { scopeMenuItems } from './scopeMenuItems';
+import { StartTimeField } from './StartTimeField';
 
-type Props = {
-  name: string;
-  day: Day;
-  timing: Timing;
-  saveLabel: string;
-  confirmation: string;
-  /** Returns a refusal if nothing could be saved. */
-  onSave: (timing: Timing) => string | undefined | void;
-};
+/** An item that is on the day, whose activity may be deleted, or an activity that is about to go on it. */
+type Props = { day: Day } & ({ item: ScheduleItem; activity?: Activity } | { item?: undefined; activity: Activity });
 
-const NUDGES = [-60, 60, -15, 15];
-
-/** A time is typed or stepped. A clock face would need a steady drag. */
-export function TimingEditor({ name, day, timing, saveLabel, confirmation, onSave }: Props) {
+export function TimingEditor({ day, item, activity }: Props) {
   const navigate = useNavigate();
-  const form = useForm({
-    initialValues: timingForm(timing),
-    validate: validateTiming,
-    onSubmit(values, finish) {
-      if (!finish(onSave(readTiming(values)) || undefined)) return;
+  const { add, retime, replanFrom } = useScheduleActions();
+  const { change } = useLibraryActions();
+  const undoable = useUndoable();
+  const repeats = useRepeats();
+  const [asking, setAsking] = useState(false);
+  const name = item ? item.nameSnapshot : activity.name;
+  const [initialValues] = useState(() =>
+    timingForm(
+      item ?? { startTime: null, durationMin: activity.durationMin },
+      item ? weekdaysOfItem(repeats, item) : [],
+      activity,
+    ),
+  );
+
+  function save(values: TimingForm, scope: Scope, finish: (refusal?: string) => boolean) {
+    const { weekdays, suggest } = values;
+    const timing = readTiming(values);
+    const apply = () => {
+      const refusal = !item
+        ? add(day, activity, timing, weekdays)
+        : scope === 'day'
+          ? retime(item, timing)
+          : replanFrom(item, timing, weekdays);
+      if (!finish(refusal)) return false;
+      if (activity && weekdays.length > 0 && suggest !== initialValues.suggest) change(activity.id, { suggest });
       navigate.schedule();
-      showToast(confirmation);
-    },
+      return true;
+    };
+    // A change to a repeat can take items off later days.
+    if (item) undoable(`${name} changed`, apply, { onNextScreen: true });
+    else if (apply())
+      showToast(
+        weekdays.length > 0 ? `${name} added. ${repeatHint(weekdays, day)}` : `${name} added to ${shortDay(day)}`,
+      );
+  }
+
+  const form = useForm({
+    initialValues,
+    validate: validateTiming,
+    onSubmit: (values, finish) => (initialValues.weekdays.length > 0 ? setAsking(true) : save(values, 'later', finish)),
   });
-  const start = readTime(form.values.start);
-  const understood = start ? `Starts at ${twelveHourTime(start)}.` : 'Such as 9:30 or 2 pm. Blank means Anytime.';
-  useAnnounceChanges(understood);
+  const { values, set, textField, pageRef } = form;
+  const sameWeekdays = values.weekdays.join() === initialValues.weekdays.join();
 
   return (
     <Page
       back
+      ref={pageRef}
       title={name}
+      windowTitle="Time and repeat"
       subtitle={longDay(day)}
       footer={
         <>
           <ErrorText>{form.refusal}</ErrorText>
-          <Button onPress={form.submit}>{saveLabel}</Button>
+          <Button onPress={form.submit}>{item ? 'Save' : 'Add to plan'}</Button>
         </>
       }
     >
+      <StartTimeField {...textField('start')} />
       <Card>
-        <TextField
-          label="Start time"
-          hint={understood}
-          autoCapitalize="none"
-          autoCorrect={false}
-          {...form.textField('start')}
-        />
-        <Row>
-          {NUDGES.map((by) => (
-            <Button
-              key={by}
-              repeats
-              variant="outline"
-              onPress={() => form.set('start', nudgeTime(start, by))}
-              style={styles.nudge}
-            >
-              {`${by < 0 ? '−' : '+'} ${spokenMinutes(Math.abs(by))}`}
-            </Button>
-          ))}
-        </Row>
-        <Button repeats variant="outline" onPress={() => form.set('start', '')}>
-          Anytime
-        </Button>
+        <DurationField {...textField('duration')} />
       </Card>
-      <Card>
-        <TextField
-          label="Duration in minutes"
-          hint={DURATION_HINT}
-          inputMode="numeric"
-          {...form.textField('duration')}
+      <RepeatField weekdays={values.weekdays} from={day} onChange={(weekdays) => set('weekdays', weekdays)}>
+        {activity && <SuggestSwitch value={values.suggest} onValueChange={(suggest) => set('suggest', suggest)} />}
+      </RepeatField>
+      {asking && (
+        <MenuDialog
+          title={`Change ${name}?`}
+          detail="It repeats. Earlier days stay as they are."
+          // New weekdays cannot apply to one day alone.
+          items={scopeMenuItems((scope) => save(values, scope, form.finish)).slice(sameWeekdays ? 0 : 1)}
+          closeLabel="Keep editing"
+          onClose={() => setAsking(false)}
         />
-      </Card>
+      )}
       <DiscardDialog guard={form.guard} />
     </Page>
   );
 }
-
-const styles = StyleSheet.create({
-  nudge: { flexGrow: 1, minWidth: '45%' },
-});

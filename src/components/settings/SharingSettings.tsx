@@ -12,13 +12,16 @@ import { SettingsGroup } from './SettingsGroup';
 export function SharingSettings() {
   const change = useChangeSettings();
   const descriptions = useSetting('shareIncludeDescriptions');
-  const [name, setName] = useState(useSetting('displayName'));
+  const storedName = useSetting('displayName');
+  const [name, setName] = useState(storedName);
+  // A name is stored as it is typed. One that turns out too long must not leave its first part behind.
+  const [nameBefore, setNameBefore] = useState(storedName);
   const error = lengthError(name, LIMITS.displayName);
   const guard = useLeaveGuard(error !== undefined);
 
   function onName(typed: string) {
     setName(typed);
-    if (!lengthError(typed, LIMITS.displayName)) change({ displayName: tidy(typed) });
+    change({ displayName: lengthError(typed, LIMITS.displayName) ? nameBefore : tidy(typed) });
   }
 
   return (
@@ -30,6 +33,7 @@ export function SharingSettings() {
         value={name}
         error={error && `Not saved. ${error}`}
         onChangeText={onName}
+        onBlur={() => setNameBefore(storedName)}
       />
       <SwitchRow
         label="Include descriptions"

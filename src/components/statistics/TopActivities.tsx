@@ -4,10 +4,9 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Emoji } from '@/components/ui/Emoji';
 import { Heading } from '@/components/ui/Heading';
-import { ListItemText } from '@/components/ui/ListItemFrame';
 import type { ActivityFigures } from '@/logic/statistics';
 import { figuresLine } from '@/logic/statisticsWords';
-import { gap } from '@/theme/tokens';
+import { gap, layoutStyles } from '@/theme/tokens';
 
 type Props = { title: string; whenEmpty: string; figures: readonly ActivityFigures[] };
 
@@ -20,12 +19,12 @@ export function TopActivities({ title, whenEmpty, figures }: Props) {
         {figures.map((entry) => (
           <View key={entry.id} accessible style={styles.row}>
             <Emoji>{entry.emoji}</Emoji>
-            <ListItemText>
+            <View style={layoutStyles.fill}>
               <AppText variant="row">{entry.name}</AppText>
               <AppText variant="small" color="secondary">
                 {figuresLine(entry)}
               </AppText>
-            </ListItemText>
+            </View>
           </View>
         ))}
       </View>

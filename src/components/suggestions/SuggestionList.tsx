@@ -45,7 +45,7 @@ export function SuggestionList({ checkIn }: Props) {
     if (outcome.refusal !== undefined) return setRefusal(outcome.refusal);
     actions.close();
     navigate.todaysPlan();
-    if (outcome.added > 0) showToast(addedLine(outcome.added));
+    if (outcome.added.length > 0) showToast(addedLine(outcome.added.length));
   }
 
   function onSkip() {

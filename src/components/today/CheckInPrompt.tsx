@@ -5,12 +5,13 @@ import { MoodFace } from '@/components/mood/MoodFace';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { ListItemButton, ListItemFrame, ListItemText } from '@/components/ui/ListItemFrame';
+import { ListItem } from '@/components/ui/ListItem';
 import { Touchable } from '@/components/ui/Touchable';
 import { LEVEL_ORDER, LEVELS } from '@/data/levels';
 import type { Day } from '@/data/model';
 import { useLatestCheckIn } from '@/hooks/useCheckIn';
 import { useNavigate } from '@/hooks/useNavigate';
+import { oneLine } from '@/logic/text';
 import { feeling, joined } from '@/logic/words';
 import { borderRadius, gap } from '@/theme/tokens';
 
@@ -24,22 +25,21 @@ export function CheckInPrompt({ today }: Props) {
     const headline = `Feeling ${feeling(checkIn.level)}`;
     return (
       <Card fill="callout">
-        <ListItemFrame>
-          <ListItemButton
-            label={joined([headline, checkIn.note, 'Check in again'], '. ')}
-            onPress={() => navigate.checkIn()}
-            style={styles.chip}
-          >
-            <MoodFace level={checkIn.level} size={44} />
-            <ListItemText>
-              <AppText variant="row">{headline}</AppText>
-              {checkIn.note !== '' && <AppText variant="small">{checkIn.note}</AppText>}
-              <AppText variant="tag" color="accent">
-                Check in again
-              </AppText>
-            </ListItemText>
-          </ListItemButton>
-        </ListItemFrame>
+        <ListItem
+          title={headline}
+          label={joined([headline, checkIn.note, 'Check in again'], '. ')}
+          left={<MoodFace level={checkIn.level} size={44} />}
+          onPress={() => navigate.checkIn()}
+        >
+          {checkIn.note !== '' && (
+            <AppText variant="small" numberOfLines={2}>
+              {oneLine(checkIn.note)}
+            </AppText>
+          )}
+          <AppText variant="tag" color="accent">
+            Check in again
+          </AppText>
+        </ListItem>
         <Button onPress={navigate.suggestions}>See suggestions</Button>
       </Card>
     );
@@ -71,7 +71,6 @@ export function CheckInPrompt({ today }: Props) {
 }
 
 const styles = StyleSheet.create({
-  chip: { paddingVertical: gap.sm },
   circle: {
     flexGrow: 1,
     minWidth: 80,

@@ -1,5 +1,3 @@
-import { StyleSheet, View } from 'react-native';
-
 import { Column } from '@/components/layout/Column';
 import { Row } from '@/components/layout/Row';
 import { AppText } from '@/components/ui/AppText';
@@ -7,12 +5,36 @@ import { Button } from '@/components/ui/Button';
 import { Emoji } from '@/components/ui/Emoji';
 import { Heading } from '@/components/ui/Heading';
 import { Icon } from '@/components/ui/Icon';
-import { ListItemButton, ListItemFrame, ListItemText } from '@/components/ui/ListItemFrame';
-import type { Day } from '@/data/model';
+import { ListItem } from '@/components/ui/ListItem';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import type { Day, ScheduleItem } from '@/data/model';
+import { useActivity } from '@/hooks/useLibrary';
 import { useNavigate } from '@/hooks/useNavigate';
 import { useDayItems } from '@/hooks/useSchedule';
 import { dayProgress, timeSpan } from '@/logic/schedule';
-import { borderRadius, gap, palette } from '@/theme/tokens';
+import { joined } from '@/logic/words';
+import { textStyles } from '@/theme/tokens';
+
+/** The next thing to do is larger, and has its description. */
+function NextItem({ item, first }: { item: ScheduleItem; first: boolean }) {
+  const description = useActivity(item.activityId)?.description;
+  const steps = first && description;
+  return (
+    <ListItem
+      title={item.nameSnapshot}
+      titleStyle={first && textStyles.section}
+      label={joined([item.nameSnapshot, timeSpan(item), steps])}
+      left={<Emoji size={first ? 40 : undefined}>{item.emojiSnapshot}</Emoji>}
+      right={<Icon name="chevron-forward" color="accent" />}
+      onPress={useNavigate().todaysPlan}
+    >
+      <AppText variant={first ? 'tag' : 'small'} color="secondary">
+        {timeSpan(item)}
+      </AppText>
+      {steps ? <AppText>{steps}</AppText> : null}
+    </ListItem>
+  );
+}
 
 type Props = { today: Day };
 
@@ -30,50 +52,16 @@ export function PlanSummary({ today }: Props) {
           </Row>
         )}
       </Row>
-      {total > 0 && (
-        <View
-          accessible
-          role="progressbar"
-          aria-label={`${done} of ${total} done`}
-          aria-valuemin={0}
-          aria-valuemax={total}
-          aria-valuenow={done}
-          style={styles.track}
-        >
-          <View style={[styles.bar, { width: `${(done * 100) / total}%` }]} />
-        </View>
-      )}
-      {next.map((item) => (
-        <ListItemFrame key={item.id}>
-          <ListItemButton label={`${item.nameSnapshot}, ${timeSpan(item)}`} onPress={() => navigate.schedule()}>
-            <Emoji>{item.emojiSnapshot}</Emoji>
-            <ListItemText>
-              <AppText variant="row">{item.nameSnapshot}</AppText>
-              <AppText variant="small" color="secondary">
-                {timeSpan(item)}
-              </AppText>
-            </ListItemText>
-            <Icon name="chevron-forward" color="accent" />
-          </ListItemButton>
-        </ListItemFrame>
+      {total > 0 && <ProgressBar label={`${done} of ${total} done`} value={done} max={total} />}
+      {next.map((item, index) => (
+        <NextItem key={index} item={item} first={index === 0} />
       ))}
       {next.length === 0 && (
         <AppText color="secondary">{total > 0 ? 'Nothing left to do today.' : 'Nothing planned yet.'}</AppText>
       )}
-      <Button variant="outline" onPress={() => navigate.schedule()}>
+      <Button variant="outline" onPress={navigate.todaysPlan}>
         See the whole day
       </Button>
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  track: {
-    height: gap.md,
-    marginBottom: gap.xs,
-    overflow: 'hidden',
-    borderRadius: borderRadius.row,
-    backgroundColor: palette.panel,
-  },
-  bar: { height: '100%', backgroundColor: palette.primary },
-});

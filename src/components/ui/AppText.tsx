@@ -1,7 +1,7 @@
 import { createContext, use, type ComponentProps } from 'react';
 import { StyleSheet, Text } from 'react-native';
 
-import { textColors, textStyles, MAX_TITLE_SCALE } from '@/theme/tokens';
+import { MAX_TITLE_SCALE, textColors, textStyles } from '@/theme/tokens';
 
 export type TextColor = keyof typeof textColors.dark;
 
@@ -16,8 +16,8 @@ export function AppText({ variant = 'body', color = 'primary', style, ...rest }:
   const colorStyle = useTextColor(color);
   return (
     <Text
-      {...rest}
       maxFontSizeMultiplier={variant === 'title' ? MAX_TITLE_SCALE : undefined}
+      {...rest}
       style={[styles.fits, textStyles[variant], colorStyle, style]}
     />
   );

@@ -29,7 +29,7 @@ export const addActivities =
       updatedAt: at,
     }));
     if (added.length > 0) dispatch(activitiesAdded(added));
-    return { added: added.length };
+    return { added };
   };
 
 export const addStarters = (): Thunk<Outcome> => (dispatch, getState) =>

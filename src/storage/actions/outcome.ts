@@ -1,2 +1,2 @@
-/** How many records were added, or why none was, in words for the person. */
-export type Outcome = { added: number; refusal?: undefined } | { added?: undefined; refusal: string };
+/** The records that were added, or why none was, in words for the person. */
+export type Outcome = { added: { id: string }[]; refusal?: undefined } | { added?: undefined; refusal: string };

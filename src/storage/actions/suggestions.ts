@@ -27,5 +27,5 @@ export const addSuggested =
     const refusal = dispatch(addItems(listDay, added));
     if (refusal) return { refusal };
     for (const item of skipped) dispatch(setStatus(item, 'planned'));
-    return { added: added.length + skipped.length };
+    return { added: [...added, ...skipped] };
   };

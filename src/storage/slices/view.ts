@@ -1,13 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { Day, EnergyLevel } from '@/data/model';
-
-/** What a new activity starts with. With a `level` the Editor returns to the suggestions; with a `day` it goes on to plan it. */
-export interface ActivityPreset {
-  name?: string;
-  level?: EnergyLevel;
-  day?: Day;
-}
+import type { ActivityPreset } from '@/logic/forms';
 
 export interface ViewState {
   checkInLevel?: EnergyLevel;
