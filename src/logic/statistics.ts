@@ -28,6 +28,8 @@ export interface ActivityFigures {
 export interface Completion {
   done: number;
   total: number;
+  /** Set for today's weekday when today is its only day with a plan. */
+  notCountedYet?: true;
 }
 
 interface StatisticsInput {
@@ -113,6 +115,9 @@ export function computeStatistics({ activities, items, checkIns, today, range }:
     mostDone: topFive(done, byCompletions, byRating),
     mostEnjoyed: topFive(rated, byRating, byCompletions),
     completion: completionOf(pastByWeekday.flat()),
-    completionByWeekday: pastByWeekday.map(completionOf),
+    completionByWeekday: pastByWeekday.map((past, weekday): Completion => {
+      const onlyToday = past.length === 0 && weekday === weekdayOf(today) && itemsByDay.has(today);
+      return { ...completionOf(past), notCountedYet: onlyToday || undefined };
+    }),
   };
 }

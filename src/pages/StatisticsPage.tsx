@@ -1,4 +1,3 @@
-import { useIsFocused } from 'expo-router';
 import { useDeferredValue, useState } from 'react';
 
 import { Page } from '@/components/layout/Page';
@@ -10,8 +9,7 @@ export function StatisticsPage() {
   const [range, setRange] = useState<Range>(RANGES[0]);
   // The chip answers the tap at once, and the charts follow.
   const drawn = useDeferredValue(range);
-  // Charts on a hidden tab would be drawn again on every tick elsewhere.
-  const focused = useIsFocused();
+
   return (
     <Page title="Statistics" subtitle="Patterns in your days, just for you.">
       <ChipGroup
@@ -22,7 +20,7 @@ export function StatisticsPage() {
         chosen={range}
         onChoose={setRange}
       />
-      {focused && <RangeFigures range={drawn} />}
+      <RangeFigures range={drawn} />
     </Page>
   );
 }

@@ -52,11 +52,13 @@ export function ChartFrame({ title, scale, top, ticks, span, lines, draw, childr
           <View style={styles.body}>
             <View
               testID="plot"
-              pointerEvents="none"
+
               style={styles.plot}
-              onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+              onLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && setWidth(nativeEvent.layout.width)}
             >
-              {plots && width > 0 && draw(plots, { width, height: HEIGHT, top, bands: scale.length - 1 })}
+              {plots &&
+                width > 0 &&
+                draw(plots, { width, height: HEIGHT, overhang: OVERHANG, top, bands: scale.length - 1 })}
             </View>
             {ticks && <View style={styles.ticks}>{ticks.map((text, index) => label(text, index, styles.tick))}</View>}
             {span && <Row spread>{span.map((text, index) => label(text, index))}</Row>}
@@ -78,6 +80,7 @@ const styles = StyleSheet.create({
   plot: {
     height: HEIGHT + 2 * OVERHANG,
     overflow: 'hidden',
+    pointerEvents: 'none',
     borderRadius: borderRadius.row / 3,
     // The four level colours are too pale to be seen on white.
     backgroundColor: palette.screen,

@@ -34,7 +34,7 @@ export function CompletionChart({ completion, byWeekday }: Props) {
         {completionLine(completion)}
       </AppText>
       <AppText variant="small" color="secondary">
-        Items done on past days, and by weekday from Monday.
+        Items done on past days, and by weekday from Monday. A thin line is 0%, and a gap has nothing to count.
       </AppText>
     </ChartFrame>
   );

@@ -47,8 +47,9 @@ export function MoodCharts({ days }: Props) {
         <ChartFrame
           {...axis}
           title="Energy over time"
-          top={3}
-          scale={['4', '3', '2', '1']}
+          top={LEVELS.energized.score}
+          // The scale runs on below 1, so that the hardest days stand clear of the axis.
+          scale={['4', '3', '2', '1', ' ']}
           lines={() => energyLines(days)}
           draw={({ EnergyLine }, size) => <EnergyLine days={days} size={size} />}
         >

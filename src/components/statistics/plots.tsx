@@ -1,12 +1,16 @@
+import { StyleSheet } from 'react-native';
 import { BarChart, LineChart } from 'react-native-gifted-charts';
+import Svg, { Circle } from 'react-native-svg';
 
-import { LEVEL_ORDER, LEVELS } from '@/data/levels';
+import { LEVEL_ORDER } from '@/data/levels';
 import { percentOf, type Completion, type MoodDay } from '@/logic/statistics';
 import { levelColors, palette } from '@/theme/tokens';
 
 export interface PlotSize {
   width: number;
   height: number;
+  /** The room that the chart library leaves above its top value. */
+  overhang: number;
   /** The value at the top, and the number of bands up to it. */
   top: number;
   bands: number;
@@ -48,22 +52,44 @@ export function LevelBars({ days, size }: { days: readonly MoodDay[]; size: Plot
 
 export function EnergyLine({ days, size }: { days: readonly MoodDay[]; size: PlotSize }) {
   const slot = size.width / days.length;
+  const heightOf = (energy: number) => size.overhang + size.height * (1 - energy / size.top);
   return (
-    <LineChart
-      {...bare(size)}
-      data={days.map(({ energy }) => ({ value: energy === null ? undefined : energy - LEVELS.overwhelmed.score }))}
-      interpolateMissingValues={false}
-      spacing={slot}
-      initialSpacing={slot / 2}
-      color={palette.link}
-      thickness={days.length > 30 ? 1.5 : 3}
-      dataPointsColor={palette.link}
-      dataPointsRadius={Math.min(5, Math.max(2, slot / 2))}
-    />
+    <>
+      <LineChart
+        {...bare(size)}
+        data={days.map(({ energy }) => ({ value: energy ?? undefined }))}
+        interpolateMissingValues={false}
+        spacing={slot}
+        initialSpacing={slot / 2}
+        color={palette.link}
+        thickness={days.length > 30 ? 1.5 : 3}
+        hideDataPoints
+      />
+      {/* The library's own dots each take press handlers, which a browser reports as errors. */}
+      <Svg width={size.width} height={size.height + 2 * size.overhang} style={StyleSheet.absoluteFill}>
+        {days.map(
+          ({ day, energy }, index) =>
+            energy !== null && (
+              <Circle
+                key={day}
+                cx={slot * (index + 0.5)}
+                cy={heightOf(energy)}
+                r={Math.min(5, Math.max(2.5, slot / 2))}
+                fill={palette.link}
+              />
+            ),
+        )}
+      </Svg>
+    </>
   );
 }
 
+/** The height, in percent, that tells nothing done from nothing planned. */
+const THIN_LINE = 2;
+
 export function CompletionBars({ byWeekday, size }: { byWeekday: readonly Completion[]; size: PlotSize }) {
-  const data = byWeekday.map((completion) => ({ value: percentOf(completion) ?? 0 }));
+  const data = byWeekday.map((completion) => ({
+    value: completion.total > 0 ? Math.max(THIN_LINE, percentOf(completion) ?? 0) : 0,
+  }));
   return <BarChart {...bare(size)} {...bars(size.width, data.length)} data={data} frontColor={palette.link} />;
 }
