@@ -1,5 +1,5 @@
 // Libraries that ship code Node cannot run as it is, besides those that Expo's preset already names.
-const ALSO_TRANSFORMED = 'gifted-charts-core|@reduxjs/toolkit|immer|react-redux|color';
+const ALSO_TRANSFORMED = 'gifted-charts-core|@reduxjs/toolkit|immer|react-redux|color|yoga-layout';
 
 const SCRIPTS = '\\.[jt]sx?$';
 
@@ -10,7 +10,7 @@ function project(platform) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    testMatch: ['<rootDir>/tests/{logic,screens,storage}/*.test.js'],
+    testMatch: ['<rootDir>/tests/{logic,screens,storage,phone}/*.test.js'],
     testEnvironment: '<rootDir>/tests/support/environment.js',
     resolver: '<rootDir>/tests/support/resolver.js',
     setupFilesAfterEnv: ['<rootDir>/tests/support/setup.js'],

@@ -7,6 +7,7 @@ const PORT = 4173;
 module.exports = defineConfig({
   testDir: 'tests/browser',
   fullyParallel: true,
+  workers: '100%',
   forbidOnly: true,
   reporter: 'list',
   timeout: 120_000,

@@ -1,5 +1,4 @@
 import type { Day, ScheduleItem, Timing } from '@/data/model';
-import { longDay } from './days';
 import { bySortOrder } from './order';
 import { minutesOf, timeAt } from './times';
 
@@ -52,6 +51,5 @@ export function dayProgress(ordered: readonly ScheduleItem[]) {
 }
 
 export function statusLine(items: readonly ScheduleItem[], day: Day, today: Day): string {
-  if (items.length === 0) return longDay(day);
   return day > today ? 'You can tick these off on the day.' : `${dayProgress(items).done} of ${items.length} done`;
 }

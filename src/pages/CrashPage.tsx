@@ -10,12 +10,12 @@ import { useNavigate } from '@/hooks/useNavigate';
 export function CrashPage({ retry }: ErrorBoundaryProps) {
   const navigate = useNavigate();
   const focused = useIsFocused();
-  const seen = useRef(false);
+  const wasFocused = useRef(focused);
 
-  // A tab stays mounted, so it gets a fresh start when the person leaves it.
+  // A tab stays mounted, so it gets a fresh start when the person comes back to it.
   useEffect(() => {
-    if (seen.current && !focused) retry();
-    seen.current = focused;
+    if (focused && !wasFocused.current) retry();
+    wasFocused.current = focused;
   }, [focused, retry]);
 
   function onPress() {

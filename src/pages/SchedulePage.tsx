@@ -1,4 +1,4 @@
-import { useLocalSearchParams, useRouter } from 'expo-router';
+import { useLocalSearchParams, useNavigation } from 'expo-router';
 
 import { NOT_A_DATE, NotFound } from '@/components/layout/NotFound';
 import { DaySchedule } from '@/components/schedule/DaySchedule';
@@ -10,12 +10,12 @@ import { isDay } from '@/logic/days';
 export function SchedulePage() {
   const { day, today, showDay } = useScheduleDay();
   const { date } = useLocalSearchParams();
-  const router = useRouter();
+  const navigation = useNavigation<{ setParams(params: { date: undefined }): void }>();
 
   // A link's date is taken out of the address at once, or it would still be showing tomorrow.
   function follow(linked: Day) {
     showDay(linked);
-    router.setParams({ date: undefined });
+    navigation.setParams({ date: undefined });
   }
   useWhileFocused(() => {
     if (isDay(date)) follow(date);

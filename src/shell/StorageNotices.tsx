@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Row } from '@/components/layout/Row';
 import { AppText } from '@/components/ui/AppText';
@@ -27,20 +26,16 @@ function MakeRoomButton() {
   return <Button onPress={useNavigate().makeRoom}>Make room</Button>;
 }
 
-/** Below every screen, where a notice that comes or goes moves nothing in a list. */
 export function StorageNotices() {
   const { unsaved, nearlyFull, save } = useStoredData();
   const damage = useDamageNotice();
-  const { bottom } = useSafeAreaInsets();
+
   const [putOff, setPutOff] = useState(false);
   const filling = nearlyFull && !unsaved && !putOff;
   useAskBeforeUnload(unsaved);
   if (!unsaved && !filling && !damage.titles) return null;
   return (
-    <ScrollView
-      style={[styles.notices, { marginBottom: bottom }]}
-      contentContainerStyle={[layoutStyles.column, styles.content]}
-    >
+    <ScrollView style={styles.notices} contentContainerStyle={[layoutStyles.column, styles.content]}>
       {unsaved && (
         <Notice
           message={`Your latest changes are not saved yet. ${nearlyFull ? 'The planner’s storage is full.' : 'Keep the app open and it will keep trying.'}`}

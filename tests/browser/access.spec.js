@@ -1,7 +1,7 @@
 const { source: axeSource } = require('axe-core');
 
 const { expect, test } = require('../support/browser');
-const { emptyTour, fullTour } = require('../support/tours');
+const { BROWSER_PLACES, visit } = require('../support/places');
 
 const WCAG_22_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
@@ -46,6 +46,8 @@ function layoutFaults() {
     const { currentNode: node } = walker;
     const element = node.parentElement;
     if (!/[\p{L}\d]/u.test(node.data) || !showing(element) || element.closest('textarea')) continue;
+    // Cut short on purpose, with an ellipsis.
+    if (getComputedStyle(element).webkitLineClamp !== 'none') continue;
     const box = inkBox(node);
     const scroller = ancestors(element).find(scrolls);
     const holders = ancestors(element).filter((each) => (!scroller || scroller.contains(each)) && each !== scroller);
@@ -66,13 +68,15 @@ function layoutFaults() {
 
   const controls = 'button, a, input, textarea, [role=link], [role=checkbox], [role=radio], [role=switch], [role=tab]';
   for (const control of top.querySelectorAll(controls)) {
-    if (!showing(control) || control.matches('[data-testid=modal-backdrop]')) continue;
+    if (!showing(control) || control.closest('[inert]')) continue;
     const name = control.getAttribute('aria-label');
     control.scrollIntoView({ block: 'center' });
     const { left, right, top: above, bottom, width, height } = control.getBoundingClientRect();
     const hit = document.elementFromPoint((left + right) / 2, (above + bottom) / 2);
     if (!name) faults.push(`nameless: ${control.outerHTML.slice(0, 80)}`);
-    if (width < 47.9 || height < 47.9) faults.push(`small: ${name} (${width} by ${height})`);
+    // A calendar's day is as wide as seven columns allow.
+    const leastWidth = /^\w+day \d+ /.test(name) ? Math.min(47.9, (innerWidth - 34) / 7) : 47.9;
+    if (width < leastWidth || height < 47.9) faults.push(`small: ${name} (${width} by ${height})`);
     if (!control.contains(hit) && !control.matches('[aria-disabled]')) faults.push(`out of reach: ${name}`);
   }
   return faults;
@@ -87,15 +91,14 @@ const SCREENS = [
 for (const { name, viewport, text } of SCREENS) {
   test.describe(`on ${name}`, () => {
     test.use({ viewport });
-    for (const [state, tour] of Object.entries({ empty: emptyTour, full: fullTour })) {
-      test(`every ${state} screen and dialog is accessible`, async ({ app, page }, { outputDir }) => {
-        test.slow();
+    for (const [stop, place] of Object.entries(BROWSER_PLACES)) {
+      test(`${stop} is accessible`, async ({ app, page }, { project }) => {
         await app.setTextSize(text);
-        await tour(app, async (stop) => {
-          await app.rest();
-          await page.screenshot({ path: `${outputDir}/${stop}.png` });
-          expect.soft([...(await axeViolations(page)), ...(await page.evaluate(layoutFaults))], stop).toEqual([]);
-        });
+        await visit(app, place);
+        await app.rest();
+        await expect(page.getByTestId('tap-guard')).toHaveCount(0);
+        await page.screenshot({ path: `${project.outputDir}/${viewport.width}/${stop}.png` });
+        expect([...(await axeViolations(page)), ...(await page.evaluate(layoutFaults))]).toEqual([]);
       });
     }
   });

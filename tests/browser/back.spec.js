@@ -10,7 +10,7 @@ test("the browser's Back leads to Today from a first step and from the suggestio
   await expect(heading(page)).toHaveText('Today');
   await app.tap('Okay');
   await app.tap('Save');
-  await app.see('Change how I feel');
+  await app.see('Edit check-in');
   await app.pressBack();
   await expect(heading(page)).toHaveText('Today');
 });

@@ -65,11 +65,11 @@ for (const [kind, pointerFor] of Object.entries(POINTERS)) {
       expected.splice(0, 3, 'Thing 1', 'Thing 2', 'Thing 0');
       await expect.poll(async () => orderOf((await app.stored()).activities, 'name')).toEqual(expected);
       await scroll(page, page.getByText('Thing 5', { exact: true }));
-      await expect(async () => {
-        await page.mouse.move(200, 400);
-        await page.mouse.wheel(0, 900);
-        await expect(app.control('Move Thing 44 up')).toBeInViewport({ timeout: 300 });
-      }).toPass();
+      await app.tap('Show later rows');
+      await app.tap('Thing 44', 'radio');
+      await app.tap('Move to top');
+      await expect(app.control('Thing 44', 'radio')).toBeInViewport({ ratio: 1 });
+      expect(orderOf((await app.stored()).activities, 'name')).toEqual(['Thing 44', ...expected.slice(0, -1)]);
     });
 
     test('a drag reorders Anytime, and leaves timed items alone', async ({ app, page }) => {

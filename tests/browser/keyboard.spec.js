@@ -29,7 +29,10 @@ test('the whole day can be done by keyboard alone', async ({ app, page }) => {
   await use('Save');
   await expect(focused).toHaveText('Suggestions');
   await expect(page).toHaveTitle(/^Suggestions/);
-  await use(/^Drink/, 'checkbox');
+  await use('Swap Drink and snack');
+  await use(/^Stretch/);
+  await expect(app.control('Swap Stretch')).toBeFocused();
+  await use(/^Stretch/, 'checkbox');
   await expect(page.getByRole('log')).toContainText('3 ticked, about 55 minutes');
   await use('Add to today');
   await expect(focused).toHaveText('Schedule');
@@ -40,11 +43,9 @@ test('the whole day can be done by keyboard alone', async ({ app, page }) => {
   await expect(app.control('Options for Short walk')).toBeFocused();
   await use('Options for Short walk');
   await use('Remove');
-  await expect(app.control('Keep it')).toBeFocused();
-  await use('Keep it');
-  await expect(app.control('Options for Short walk')).toBeFocused();
+  await use('Undo');
   await use('Options for Short walk');
-  await use('Change time and duration');
+  await use('Change time, duration and repeat');
   await expect(focused).toHaveText('Short walk');
   await tabTo('Start time', 'textbox');
   await page.keyboard.type('9am');
@@ -63,6 +64,12 @@ test('the whole day can be done by keyboard alone', async ({ app, page }) => {
 
   await use('Options for Quiet break');
   await use('Remove');
-  await use('Remove');
   await expect(focused).toHaveText('Schedule');
+
+  await use('Library', 'tab');
+  await use('Options for Quiet break');
+  await use('Delete');
+  await expect(app.control('Keep it')).toBeFocused();
+  await use('Keep it');
+  await expect(app.control('Options for Quiet break')).toBeFocused();
 });

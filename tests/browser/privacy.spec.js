@@ -1,18 +1,28 @@
 const { expect, test } = require('../support/browser');
 const { activity, item, WEATHER_ON } = require('../support/records');
-const { fullTour } = require('../support/tours');
+const { PLACES, visit } = require('../support/places');
 
-const nothing = () => {};
-
-test('with location off, no request leaves the app on any screen', async ({ app }) => {
-  await fullTour(app, nothing, { weather: false });
+test('with location off, no request leaves the app on any screen, and no mood or name is in its history', async ({
+  app,
+  page,
+}) => {
+  test.slow();
+  const places = Object.values(PLACES).filter(
+    ({ data, link, before }) => data?.repeats && link !== '/weather' && !before,
+  );
+  for (const place of [...places, PLACES['check-in']]) {
+    await visit(app, { ...place, data: { ...place.data, weather: undefined } });
+    expect(page.url() + (await page.title())).not.toMatch(/overwhelmed|okay|physio/i);
+  }
   expect(app.requests()).toEqual([]);
 });
 
 test('with location on, only the rough position leaves, once an hour at most', async ({ app, page }) => {
   const logged = [];
   page.on('console', (message) => logged.push(message.text()));
-  await fullTour(app, nothing, { weather: false, settings: WEATHER_ON });
+  await app.launch({ activities: [activity('Walk', { outdoor: true })], settings: WEATHER_ON });
+  await app.see('Outdoor-friendly');
+  for (const name of ['Okay', 'Save', 'Add to today']) await app.tap(name);
   await app.restart();
   await page.clock.fastForward('55:00');
   await app.tap(/Updated/);
@@ -95,4 +105,12 @@ test('with no share sheet, the plan is shown as text and can be copied', async (
   expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(
     'Plan for Thu 14 Jan\nAnytime 📖 <b>Read</b> (15 min)',
   );
+});
+
+test('after travel, the forecast is asked for the new place', async ({ app, page, context }) => {
+  await app.launch({ settings: WEATHER_ON });
+  await app.see('Outdoor-friendly');
+  await context.setGeolocation({ latitude: -31.95, longitude: 115.86 });
+  await page.clock.fastForward('05:00:00');
+  await expect.poll(() => app.requests().at(-1).url()).toContain('lat=-31.95&lon=115.86');
 });

@@ -1,21 +1,33 @@
+import * as fc from 'fast-check';
+
+import { wallTimeOf } from '@/logic/days';
+import { cacheTimes } from '@/logic/forecast';
 import { readForecastReply } from '@/logic/forecastReply';
-import { describeSky, temperature } from '@/logic/weatherWords';
+import { outlookAt } from '@/logic/outlook';
+import { describeSky } from '@/logic/sky';
+import { temperature } from '@/logic/weatherWords';
 import { HOUR, MINUTE, MORNING, reply } from '../support/records';
 
-test('the current hour is the last one that has begun, followed by eleven more', () => {
+test('the current hour is the last one that has begun, followed by enough to reach midnight', () => {
   const answer = reply(MORNING, { rain: [9, 1, 3] });
   answer.properties.timeseries[1].data.instant.details = { air_temperature: -5.8, wind_speed: 6 };
   const { current, hourly } = readForecastReply(answer, MORNING + HOUR + 45 * MINUTE);
   expect(current).toEqual({ tempC: -5.8, windMs: 6, symbol: 'fair_day', precipNextHourMm: 2.5 });
-  expect(hourly).toHaveLength(12);
-  expect(hourly[0]).toEqual({ time: '2027-01-13T22:00:00.000Z', tempC: -5.8, symbol: 'fair_day', precipMm: 1 });
+  expect(hourly).toHaveLength(27);
+  expect(hourly[0]).toEqual({
+    time: '2027-01-13T22:00:00.000Z',
+    tempC: -5.8,
+    windMs: 6,
+    symbol: 'fair_day',
+    precipMm: 1,
+  });
 });
 
 test('a series that starts within the hour is used, and one further off or stale is not', () => {
   const answer = reply(MORNING, { rain: [0.6, 4] });
   expect(readForecastReply(answer, MORNING - 20 * MINUTE).current.precipNextHourMm).toBe(0.6);
   expect(readForecastReply(answer, MORNING - 61 * MINUTE)).toBeNull();
-  expect(readForecastReply(answer, MORNING + 15 * HOUR)).toBeNull();
+  expect(readForecastReply(answer, MORNING + 31 * HOUR)).toBeNull();
 });
 
 test.each([
@@ -51,3 +63,31 @@ test.each([
   [35, 'F', '95°F'],
   [-40, 'F', '−40°F'],
 ])('%d °C in %s is %s', (tempC, unit, shown) => expect(temperature(tempC, unit)).toBe(shown));
+
+test('a cached forecast gives what a new fetch would, at every minute of its hour', () => {
+  const hours = (value) => fc.array(value, { minLength: 30, maxLength: 30 });
+  const anyWeather = fc.record({
+    tempC: hours(fc.constantFrom(4.9, 20, 20, 20, 35, 36.5)),
+    windMs: hours(fc.constantFrom(2, 2, 10, 12)),
+    rain: hours(fc.constantFrom(0, 0, 0, 0.3, 0.5, 4)),
+    symbol: hours(fc.constantFrom(...Array(12).fill('cloudy'), 'snow', 'rainandthunder')),
+  });
+  const property = fc.property(anyWeather, fc.nat(24 * 60), (weather, minutes) => {
+    const fetchedAt = MORNING + minutes * MINUTE;
+    const answer = reply(fetchedAt, weather);
+    const fetchAt = (now) => ({ lat: -33.87, lon: 151.21, ...cacheTimes(now), ...readForecastReply(answer, now) });
+    const cached = fetchAt(fetchedAt);
+    for (let now = fetchedAt; now < fetchedAt + HOUR; now += MINUTE) {
+      const outlook = outlookAt(cached, now, wallTimeOf);
+      expect(outlook).toEqual(outlookAt(fetchAt(now), now, wallTimeOf));
+      const hour = Math.floor(now / HOUR) - Math.floor(fetchedAt / HOUR);
+      expect(outlook.conditions).toMatchObject({
+        tempC: weather.tempC[hour],
+        windMs: weather.windMs[hour],
+        symbol: weather.symbol[hour],
+      });
+    }
+    expect(outlookAt(cached, fetchedAt + HOUR, wallTimeOf)).toBeNull();
+  });
+  fc.assert(property, { seed: 6, numRuns: 40 });
+});

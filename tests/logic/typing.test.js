@@ -2,7 +2,7 @@ import { STARTERS } from '@/data/starters';
 import { readDuration } from '@/logic/forms';
 import { searchActivities } from '@/logic/search';
 import { entryRefusal, isOneEmoji, lengthOf, tidy } from '@/logic/text';
-import { readTime } from '@/logic/times';
+import { isAmbiguousTime, readTime } from '@/logic/times';
 import { activity } from '../support/records';
 
 test.each([
@@ -10,15 +10,17 @@ test.each([
   ['\u00A0 ', null],
   [' 5 ', 5],
   ['480', 480],
+  ...['30 min', '30m', '30 Minutes', '30\u00A0mins.', '0,5 h'].map((typed) => [typed, 30]),
+  ...['1 h 30', '1h30m', '1 hour 30 minutes', '1.5 hrs'].map((typed) => [typed, 90]),
+  ['1h', 60],
   ['015', 15],
   ['３０', 30],
   ['٤٥', 45],
   ['۴۵', 45],
   ['४५', 45],
-  ...['4', '481', '-5', '1.5', '1,5', '1e2', '0x10', '1 0', 'ten', '10 min', '5²', '½'].map((typed) => [
-    typed,
-    undefined,
-  ]),
+  ...['4', '481', '-5', '1.5', '1,5', '1e2', '0x10', '1 0', 'ten', '9 h', '1.01h', 'h', 'min', '1:30', '5²', '½'].map(
+    (typed) => [typed, undefined],
+  ),
 ])('the duration %j reads as %j', (typed, minutes) => expect(readDuration(typed)).toBe(minutes));
 
 test.each([
@@ -27,12 +29,27 @@ test.each([
     '09:30',
   ]),
   ['9', '09:00'],
+  ['9h', '09:00'],
+  ['9h30', '09:30'],
+  ['9,30', '09:30'],
+  ['9:30:00', '09:30'],
+  ['14:00 pm', '14:00'],
+  [' Noon', '12:00'],
+  ['12 midday', '12:00'],
+  ['MIDNIGHT', '00:00'],
   ['2 pm', '14:00'],
   ['12am', '00:00'],
   ['12:15 PM', '12:15'],
   ['23:59', '23:59'],
-  ...['24:00', '9:60', '13pm', '0am', '9:5', 'noon', '-1'].map((typed) => [typed, null]),
+  ...['24:00', '9:60', '14:00 am', '0pm', '9:5', 'soon', '9:30:99', '-1'].map((typed) => [typed, null]),
 ])('the time %j reads as %j', (typed, time) => expect(readTime(typed)).toBe(time));
+
+test('a time is ambiguous from 1:00 to 6:59, unless it has am, pm or a leading zero', () => {
+  const ambiguous = ['1', '1:00', '230', '6:59', '２:３０'];
+  expect([...ambiguous, '7:00', '0:30', '02:30', '2:30am', '12:30', '2:99', ''].filter(isAmbiguousTime)).toEqual(
+    ambiguous,
+  );
+});
 
 test.each(['🧘', '🇦🇺', '👩🏽‍🦽', '🛋️', '❤', '1️⃣', '👩🏽‍❤️‍💋‍👨🏿', '🏴󠁧󠁢󠁳󠁣󠁴󠁿'])('%s is one emoji and one character', (emoji) => {
   expect([isOneEmoji(tidy(` ${emoji} `)), lengthOf(emoji), entryRefusal(emoji)]).toEqual([true, 1, undefined]);
@@ -59,6 +76,18 @@ describe('search', () => {
     ['strech', 'Stretch'],
     ['muzic', 'Listen to music'],
     ['muisc', 'Listen to music'],
+    ['walking', 'Short walk'],
+    ['cooking', 'Cook a meal'],
+    ['cook meel', 'Cook a meal'],
+    ['lisen music', 'Listen to music'],
+    ['vist park', 'Visit a park'],
+    ['prak vist', 'Visit a park'],
+    ['hobbies', 'Hobby time'],
+    ['breathe', 'Slow breathing'],
+    ['stretches', 'Stretch'],
+    ['tidying', 'Tidy one spot'],
+    ['messages', 'Call or message'],
+    ['calls', 'Call or message'],
     ['wlak', 'Short walk'],
     ['shelf', 'Tidy one spot'],
     ['قِراءة', 'قراءة'],
@@ -69,7 +98,18 @@ describe('search', () => {
     ['🇦🇺', 'Flag day'],
   ])('%j finds %s first', (typed, name) => expect(searchActivities(library, typed)[0]?.name).toBe(name));
 
-  test.each(['zzzz', '🇳🇿', '.*', 'x'.repeat(5000)])('what is not there finds nothing (%#)', (typed) =>
-    expect(searchActivities(library, typed)).toEqual([]),
-  );
+  test.each([
+    'zzzz',
+    'dentist',
+    'shopping',
+    'reading',
+    'swimming',
+    'cook music',
+    'dog',
+    'bank',
+    'shower',
+    '🇳🇿',
+    '.*',
+    'x'.repeat(5000),
+  ])('what is not there finds nothing (%#)', (typed) => expect(searchActivities(library, typed)).toEqual([]));
 });

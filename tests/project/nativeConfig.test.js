@@ -51,6 +51,21 @@ test('iOS asks only for location while in use, and keeps the data out of backups
   expect(ios.infoPlist.RCTAsyncStorageExcludeFromBackup).not.toBe(false);
 });
 
+test('iOS offers the rough location by default, and dark system parts', () => {
+  expect(ios.infoPlist).toMatchObject({ NSLocationDefaultAccuracyReduced: true, UIUserInterfaceStyle: 'Dark' });
+});
+
+test("iOS keeps no request in a cache, however often Expo's template is prepared", async () => {
+  const template = path.join(path.dirname(require.resolve('expo/package.json')), 'template.tgz');
+  const contents = execFileSync('tar', ['-xzOf', template, 'package/ios/HelloWorld/AppDelegate.swift'], {
+    encoding: 'utf8',
+  });
+  const prepare = (modResults) => withDataOnDevice({}).mods.ios.appDelegate({ modRequest: {}, modResults });
+  const { modResults } = await prepare((await prepare({ contents })).modResults);
+  expect(modResults.contents.match(/URLCache\(memoryCapacity: 0, diskCapacity: 0\)/g)).toHaveLength(1);
+  expect(modResults.contents).toMatch(/-> Bool \{\n +URLCache\.shared\.removeAllCachedResponses/);
+});
+
 test('nothing that reports to a service is installed, and the lock file names no registry', () => {
   const lock = readFileSync(path.join(__dirname, '../../package-lock.json'), 'utf8');
   expect(lock).not.toMatch(/node_modules\/expo-(updates|insights)"|"resolved"/);

@@ -101,17 +101,35 @@ test('a picker left open past midnight saves to the date it shows', async () => 
   await comeBackAt(at('2027-01-15T00:05'));
   see('Thursday 14 January');
   await tap('Add to plan');
-  see('Yesterday, Thu 14 Jan');
+  see('Today, Fri 15 Jan');
+  expect(device.spoken).toContain('Read added to Thu 14 Jan');
+  await tap('Previous day');
   expect(rows()).toEqual(['Read']);
 });
 
-test('flying to another time zone shifts no record', async () => {
+test.each(['by the arrows', 'by a link'])(
+  'on a new day the Schedule is on the new today, after another was chosen %s',
+  async (how) => {
+    await launch({}, how === 'by a link' ? '/schedule?date=2027-01-15' : '/schedule');
+    if (how === 'by the arrows') await tap('Next day');
+    see('Tomorrow, Fri 15 Jan');
+    see('Not today');
+    await tap('Today', 'tab');
+    await comeBackAt(at('2027-01-16T09:00'));
+    await tap('Schedule', 'tab');
+    see('Today, Sat 16 Jan');
+    notSee('Not today');
+  },
+);
+
+test("after a flight today is the system's, though the engine keeps the old zone, and no record shifts", async () => {
   await launch({ activities: [activity('Read')] });
   await checkInAs('Okay');
   await tap('Add to today');
   const before = stored();
-  setTimeZone('America/Los_Angeles');
+  global.systemTimeZone = 'America/Los_Angeles';
   await comeBackAt(MORNING + HOUR);
+  expect(new Date().getDate()).toBe(14);
   see('Today, Wed 13 Jan');
   await tap('Next day');
   expect(rows()).toEqual(['Read']);
@@ -123,11 +141,12 @@ test('with the clock set back, the check-in saved last is current and a forecast
   device.provider = () => Promise.reject(new Error('Network Error'));
   await launch({ activities: [activity('Walk', { outdoor: true })], weather: forecast(MORNING, { rain: 3 }) });
   await checkInAs('Energized');
-  see('Rain');
+  see('21°, rain');
   await comeBackAt(MORNING - 2 * HOUR);
   see('weather unknown');
   expect(device.requests).toHaveLength(1);
-  await tap('Change how I feel');
+  await tap('Skip');
+  await tap(/Check in again$/);
   await tap('Low energy', 'radio');
   await tap('Save');
   await restart();

@@ -7,6 +7,7 @@ import {
   launch,
   libraryRows,
   notSee,
+  restart,
   rows,
   screen,
   see,
@@ -45,7 +46,8 @@ test('order, favorites and archiving show up in the next suggestions', async () 
   await launch({ activities: ['A', 'B', 'C', 'D', 'E'].map((name) => activity(name)) }, '/library');
   await choose('B', 'Move up');
   await tap('Reorder');
-  await tap('Move A down');
+  await tap('A', 'radio');
+  await tap('Move down');
   await tap('Back');
   await tap('Favorite: E', 'checkbox');
   await choose('D', 'Archive');
@@ -84,7 +86,10 @@ test.each([
 ])('deleting an activity planned %j days ahead asks "%s", and keeps today and history', async (ahead, question) => {
   const swim = activity('Swim');
   const kept = [item(swim, { date: daysFrom(TODAY, -1) }), item(swim)];
-  const items = [...kept, ...ahead.map((by) => item(swim, { date: daysFrom(TODAY, by) }))];
+  const items = [
+    ...kept,
+    ...ahead.map((by) => item(swim, { date: daysFrom(TODAY, by), status: by === 2 ? 'skipped' : 'planned' })),
+  ];
   await launch({ activities: [swim], items }, '/library');
   await choose('Swim', 'Delete');
   see(question);
@@ -110,7 +115,7 @@ describe('the Editor', () => {
     see('Use one emoji, or leave it blank for 📌.');
     see('Use 200 characters or fewer. This has 201.');
     see('Choose at least one energy level.');
-    see('Use a whole number from 5 to 480, or leave it blank.');
+    see('Use 5 to 480 whole minutes, such as 30 or 1 h 30, or leave it blank.');
     for (const [label, text] of Object.entries(typed)) expect(screen.getByLabelText(label)).toHaveDisplayValue(text);
     expect(stored().activities).toEqual([]);
 
@@ -124,13 +129,13 @@ describe('the Editor', () => {
     expect(libraryRows()).toHaveLength(1);
   });
 
-  test('a rename reaches planned items from today on, and no others', async () => {
+  test('a rename reaches planned and skipped items from today on, and no others', async () => {
     const swim = activity('Swim');
     const items = [
       item(swim, { date: daysFrom(TODAY, -1) }),
       doneItem(swim, TODAY),
       item(swim),
-      item(swim, { date: '2027-03-01' }),
+      item(swim, { date: '2027-03-01', status: 'skipped' }),
     ];
     await launch({ activities: [swim], items }, `/activity/${swim.id}`);
     await type('Name', 'Float');
@@ -149,6 +154,45 @@ describe('the Editor', () => {
     ]);
   });
 
+  test('a new activity is in view afterwards, whatever the filter and however long the Library', async () => {
+    await launch({ activities: Array.from({ length: 80 }, (_, index) => activity(`No. ${index}`)) }, '/library');
+    await tap('Favorites', 'checkbox');
+    await type('Search', 'swim');
+    await tap('Add activity');
+    await type('Name', 'Knit');
+    await tap('Okay', 'checkbox');
+    await tap('Save');
+    expect(libraryRows()).toEqual(['Knit']);
+    notSee('No activities match');
+    await tap('Today', 'tab');
+    await tap('Library', 'tab');
+    see('No activities match');
+  });
+
+  test('a name that is taken is refused with the reason, but twins from before can still be edited', async () => {
+    const activities = [activity('Café', { archived: true }), activity('Café')];
+    await launch({ activities }, '/activity/new');
+    await type('Name', ' CAFE\u0301 ');
+    await tap('Okay', 'checkbox');
+    await tap('Save');
+    see('You already have “Café”, under Archived. Give this one another name.');
+    await restart(`/activity/${activities[1].id}`);
+    await type('Emoji', '\u200E☕\u200F');
+    await type('Duration in minutes', '1 h 30');
+    await tap('Save');
+    expect(stored().activities).toMatchObject([{}, { emoji: '☕', durationMin: 90 }]);
+  });
+
+  test('an archived activity says so and can be restored, and with all archived there is nothing to reorder', async () => {
+    await launch({ activities: ['A', 'B'].map((name) => activity(name, { archived: true })) }, '/library');
+    expect(control('Reorder')).toBeDisabled();
+    await tap(/^A,/);
+    see('This activity is archived.');
+    await tap('Restore');
+    await tap('Save');
+    expect(stored().activities).toMatchObject([{ archived: false }, { archived: true }]);
+  });
+
   test('asks before changes are lost', async () => {
     await launch({}, '/library');
     await tap('Add activity');
@@ -162,10 +206,8 @@ describe('the Editor', () => {
   });
 
   test('refuses a 501st activity and keeps the form', async () => {
-    await launch(
-      { activities: Array.from({ length: 500 }, (_, index) => activity(`No. ${index}`)) },
-      '/activity/new?level=low',
-    );
+    await launch({ activities: Array.from({ length: 500 }, (_, index) => activity(`No. ${index}`)) }, '/activity/new');
+    await tap('Okay', 'checkbox');
     await type('Name', 'One more');
     await tap('Save');
     see('Your Library can hold 500 activities. Delete some to make room.');

@@ -1,7 +1,7 @@
 import { fireEvent, within } from '@testing-library/react-native';
 
 import { launch, notSee, pause, screen, see, tap } from '../support/app';
-import { activity, checkIn, doneItem, item, TODAY } from '../support/records';
+import { activity, checkIn, daysFrom, doneItem, item, TODAY } from '../support/records';
 
 const list = (title) =>
   within(screen.getByTestId(title))
@@ -50,7 +50,13 @@ test("a week's figures", async () => {
   // Past days only: 2 of 3 on Friday, 1 of 2 on Monday, 2 of 2 on Wednesday.
   see('71% (5 of 7)');
   for (const chart of ['Check-ins by day', 'Energy over time', 'Completion rate']) await tap(`Show as text: ${chart}`);
-  for (const line of ['Friday: 67% (2 of 3)', 'Monday: 50% (1 of 2)', 'Thursday: nothing planned']) see(line);
+  for (const line of [
+    'Friday: 67% (2 of 3)',
+    'Monday: 50% (1 of 2)',
+    'Thursday: not counted yet',
+    'Sunday: nothing planned',
+  ])
+    see(line);
   see('Fri 8 Jan: 1 okay, 1 low energy');
   // (2 + 3) / 2, then 1, then (4 + 4 + 2) / 3. The days between are gaps.
   expect(screen.getAllByText(/Jan: \d\.\d$/).map(({ props }) => props.children)).toEqual([
@@ -58,6 +64,10 @@ test("a week's figures", async () => {
     'Tue 12 Jan: 1.0',
     'Thu 14 Jan: 3.3',
   ]);
+
+  // The higher the energy, the nearer the top.
+  const dots = screen.container.queryAll(({ type }) => type === 'RNSVGCircle').map(({ props }) => Math.round(props.cy));
+  expect(dots).toEqual([63, 115, 33]);
 
   await tap('30 days', 'radio');
   // 7 January now counts: (1 + 4 + 5) / 3.
@@ -75,4 +85,39 @@ test('below three check-ins a message stands in for the mood charts, and no past
   see('Done 1 time, not rated');
   see(/^Nothing was planned on the past days/);
   notSee(/0%/);
+});
+
+test('the energy line runs through its dots', async () => {
+  await launch(
+    {
+      checkIns: ['low', 'energized', 'overwhelmed'].map((level, index) =>
+        checkIn(level, { date: daysFrom(TODAY, index - 2) }),
+      ),
+    },
+    '/statistics',
+  );
+  await fireEvent(screen.getAllByTestId('plot', { includeHiddenElements: true })[1], 'layout', {
+    nativeEvent: { layout: { width: 280 } },
+  });
+  const paths = screen.container.queryAll(({ type }) => type === 'RNSVGPath').map(({ props }) => props.d);
+  expect(paths.join(' ')).toMatch(/180 80\D+220 10\D.*260 115/);
+});
+
+test('seven 5s and thirteen 4s are 4.4', async () => {
+  const swim = activity('Swim');
+  await launch(
+    { items: Array.from({ length: 20 }, (_, index) => doneItem(swim, TODAY, index < 7 ? 5 : 4)) },
+    '/statistics',
+  );
+  see('Done 20 times, rated 4.4');
+});
+
+test('after a visit elsewhere the text is still open, with the latest figures', async () => {
+  await launch(week(), '/statistics');
+  await tap('Show as text: Completion rate');
+  await tap('Schedule', 'tab');
+  await tap(/^Cook/, 'checkbox');
+  await tap('Statistics', 'tab');
+  see('Monday: 50% (1 of 2)');
+  see('Done 2 times, rated 5.0');
 });

@@ -53,7 +53,7 @@ test.each([
 
 test('a display name over 40 characters is refused, and leaving asks first', async () => {
   await launch({ settings: { displayName: 'Sam' } }, '/settings');
-  await type('Display name', 'x'.repeat(41));
+  for (const length of [1, 40, 41]) await type('Display name', 'x'.repeat(length));
   see('Not saved. Use 40 characters or fewer. This has 41.');
   expect(device.spoken).toContain('Not saved. Use 40 characters or fewer. This has 41.');
   await tap('Back');

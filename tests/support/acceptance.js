@@ -15,7 +15,7 @@ const {
 async function checkInAs(app, level) {
   await app.tap(level);
   await app.tap('Save');
-  await app.see('Change how I feel');
+  await app.see('Edit check-in');
 }
 
 const CHECKS = {
@@ -147,7 +147,7 @@ const CHECKS = {
     await app.launch({ activities, settings: WEATHER_ON });
     await app.see('Not outdoor-friendly: rain');
     await checkInAs(app, 'Energized');
-    await app.see('Rain');
+    await app.see('21°, rain');
     expect(await app.rows()).toEqual(['Dance', 'Park']);
   },
 

@@ -4,7 +4,7 @@ import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-librar
 import { AppState, Platform } from 'react-native';
 
 import { device } from './device';
-import { fromStorage, toStorage } from './records';
+import { fromStorage, reply, toStorage } from './records';
 
 // The router's test kit swaps in a mock of Reanimated that is too thin for swipeable rows.
 jest.dontMock('react-native-reanimated');
@@ -17,9 +17,9 @@ export async function pause() {
   await wait(300);
 }
 
-/** With no data, storage is left as it is. */
+/** `data` is a set of records, or storage's own texts. With none, storage is left as it is. */
 export async function launch(data, initialUrl = '/') {
-  if (data) device.texts = toStorage(data);
+  if (data) device.texts = data['planner:format'] ? { ...data } : toStorage(data);
   if (data?.weather || data?.settings?.locationEnabled) device.permission = { status: 'granted', canAskAgain: true };
   await renderRouter('./app', { initialUrl });
   await pause();
@@ -44,8 +44,8 @@ export async function tap(name, role) {
   await pause();
 }
 
-export async function doubleTap(name) {
-  const button = control(name);
+export async function doubleTap(name, role) {
+  const button = control(name, role);
   await fireEvent.press(button);
   await fireEvent.press(button);
   await pause();
@@ -98,6 +98,20 @@ export async function choose(name, option) {
 export async function checkInAs(level) {
   await tap(level);
   await tap('Save');
+}
+
+/** Has the provider answer with this weather, by the hour from `start`. */
+export function serveWeather(weather, start) {
+  device.provider = async () => {
+    if ((await weather) === 'offline') throw new Error('Network Error');
+    return { status: 200, data: reply(start ?? Date.now(), await weather) };
+  };
+}
+
+export async function clearAllData(word = ' DELETE ') {
+  await tap('Clear all data');
+  await type('Type DELETE to confirm', word);
+  await tap('Clear everything');
 }
 
 export { screen };

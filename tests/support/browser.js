@@ -10,6 +10,10 @@ async function drive(page, baseURL) {
   const context = page.context();
   const outside = [];
   let weather = {};
+  let releaseWeather;
+  const loading = new Set();
+  page.on('request', (request) => request.resourceType() === 'script' && loading.add(request));
+  for (const end of ['requestfinished', 'requestfailed']) page.on(end, (request) => loading.delete(request));
 
   // Nothing reaches the real provider, or anyone else: every outside request is answered here.
   await context.route(
@@ -48,18 +52,30 @@ async function drive(page, baseURL) {
       if (data) {
         await page.goto('/metadata.json');
         await page.evaluate(
-          (texts) => Object.assign(localStorage, texts),
+          (texts) => {
+            localStorage.clear();
+            Object.assign(localStorage, texts);
+          },
           data['planner:format'] ? data : toStorage(data),
         );
       }
       await page.goto(link);
-      await page.getByRole('main').getByText(/./).filter({ visible: true }).first().waitFor();
+      await page.getByRole('main').waitFor();
     },
     async restart(link = '/') {
       await page.goto(link);
       await ready();
     },
     tap: (name, role) => control(name, role).click(),
+    /** Taps points this many milliseconds apart. The clock is held, so the gap is the same however busy the computer is. */
+    async tapSpots(spots, gap) {
+      await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5000);
+      for (const [x, y] of spots) {
+        await page.mouse.click(x, y);
+        await page.clock.runFor(gap);
+      }
+      await page.clock.resume();
+    },
     type: (label, typed) => page.getByRole('textbox', { name: label, exact: true }).fill(typed),
     see: (words) => expect(text(words).first()).toBeVisible(),
     notSee: (words) => expect(text(words)).toHaveCount(0),
@@ -74,10 +90,51 @@ async function drive(page, baseURL) {
       page.addInitScript((size) => {
         addEventListener('DOMContentLoaded', () => (document.documentElement.style.fontSize = size));
       }, percent),
+    isLoading: () => loading.size > 0,
     requests: () => outside,
     dialogCount: () => page.getByRole('dialog').count(),
     /** Conditions, 'offline', or a promise of either. */
     setWeather: (next) => void (weather = next),
+    holdWeather: () => void (weather = new Promise((resolve) => (releaseWeather = resolve))),
+    async releaseWeather(next) {
+      await ready();
+      releaseWeather(next);
+    },
+    wait: (ms) => page.clock.fastForward(ms),
+    async comeBackAt(instant) {
+      await ready();
+      await page.clock.fastForward(instant - (await page.evaluate(() => Date.now())));
+    },
+    offerFile(contents, name = 'copy.json', mimeType = 'application/json') {
+      page.removeAllListeners('filechooser');
+      page.on('filechooser', (chooser) =>
+        chooser.setFiles({ name, mimeType, buffer: Buffer.from(contents) }).catch(() => {}),
+      );
+    },
+    failWrites: () => page.evaluate(() => void (Storage.prototype.setItem = () => null.full)),
+    breakReads: (how) =>
+      page.addInitScript((fault) => {
+        const { getItem } = Storage.prototype;
+        Storage.prototype.getItem = function (key) {
+          if (key !== 'planner:activities') return getItem.call(this, key);
+          if (fault === 'fail') throw new Error('Storage failed.');
+          return fault === 'hang' ? new Promise(() => {}) : null;
+        };
+      }, how),
+    /** Only the statistics sum a week of lists. */
+    breakStatistics: () =>
+      page.evaluate(() => {
+        const { flat } = Array.prototype;
+        Reflect.set(Array.prototype, 'flat', function (...depth) {
+          if (this.length === 7 && this.every(Array.isArray)) throw new Error('A crash on purpose.');
+          return flat.apply(this, depth);
+        });
+      }),
+    async openOtherTab() {
+      const other = await context.newPage();
+      await other.goto('/');
+      await other.getByRole('heading').waitFor();
+    },
     async denyLocation() {
       await context.clearPermissions();
       await context.grantPermissions([]);

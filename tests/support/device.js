@@ -19,10 +19,19 @@ function resetDevice() {
     shared: [],
     spoken: [],
     appStateListeners: new Set(),
+    /** How many characters storage takes. */
+    capacity: Infinity,
+    files: {},
+    sharedFiles: [],
+    fileToPick: null,
+    /** Android's "turn on location" dialog. */
+    locationDialog: async () => {},
     keyboardVisible: false,
     keyboardListeners: new Set(),
   });
 }
+
+const sizeOf = (texts) => Object.entries(texts).reduce((sum, [key, text]) => sum + key.length + text.length, 0);
 
 const storage = {
   async getAllKeys() {
@@ -36,6 +45,7 @@ const storage = {
   },
   async setItem(key, text) {
     await device.beforeStorage('set', key);
+    if (sizeOf({ ...device.texts, [key]: text }) > device.capacity) throw new Error('Storage is full.');
     device.texts[key] = text;
     device.writes.push(['set', key]);
   },
@@ -59,6 +69,12 @@ function failStorage(operations, keyPart = '') {
 
 const mendStorage = () => failStorage([]);
 
+/** Lets `count` more changes through. The next never ends, as when the process dies. */
+function dieAfterWrites(count) {
+  let left = count;
+  device.beforeStorage = (operation) => /set|remove/.test(operation) && left-- <= 0 && new Promise(() => {});
+}
+
 const location = {
   Accuracy: { Low: 2 },
   getForegroundPermissionsAsync: async () => device.permission,
@@ -66,6 +82,7 @@ const location = {
     device.prompts += 1;
     return (device.permission = device.promptAnswer);
   },
+  enableNetworkProviderAsync: () => device.locationDialog(),
   getLastKnownPositionAsync: async () => null,
   getCurrentPositionAsync: (options) => device.position(options),
 };
@@ -90,4 +107,15 @@ function gate() {
   return { opened, open };
 }
 
-module.exports = { device, resetDevice, storage, failStorage, mendStorage, location, network, gate };
+module.exports = {
+  device,
+  resetDevice,
+  storage,
+  sizeOf,
+  dieAfterWrites,
+  failStorage,
+  mendStorage,
+  location,
+  network,
+  gate,
+};

@@ -4,7 +4,7 @@ const ReactNativeEnvironment = require(require('jest-expo/ios/jest-preset').test
 module.exports = class extends ReactNativeEnvironment {
   async setup() {
     await super.setup();
-    this.global.setTimeZone = (zone) => (process.env.TZ = zone);
+    this.global.setTimeZone = (zone) => (process.env.TZ = this.global.systemTimeZone = zone);
     this.global.setTimeZone('Australia/Sydney');
   }
 };

@@ -48,42 +48,74 @@ const doneItem = (of, date, rating = null) => item(of, { date, status: 'done', r
 
 const checkIn = (level, more) => ({ id: `check-in-${++serial}`, date: TODAY, level, note: '', createdAt: AT, ...more });
 
+/** Monday is 0. */
+const repeat = (of, { weekdays = [0, 1, 2, 3, 4, 5, 6], ...more } = {}) => ({
+  id: `repeat-${++serial}`,
+  activityId: of.id,
+  periods: [
+    {
+      from: TODAY,
+      weekdays: weekdays.map((weekday) => ({ weekday, sortOrder: serial })),
+      nameSnapshot: of.name,
+      emojiSnapshot: of.emoji,
+      startTime: null,
+      durationMin: of.durationMin,
+      ...more,
+    },
+  ],
+  removed: [],
+});
+
 const WEATHER_ON = { locationEnabled: true, locationAsked: true };
 
 const hoursFrom = (now, count) =>
   Array.from({ length: count }, (_, index) => new Date((Math.floor(now / HOUR) + index) * HOUR).toISOString());
 
-/** A stored forecast. */
-const forecast = (fetchedAt, { tempC = 21, windMs = 3, rain = 0, symbol = 'fair_day' } = {}) => ({
-  lat: -33.87,
-  lon: 151.21,
-  fetchedAt: new Date(fetchedAt).toISOString(),
-  expiresAt: new Date(fetchedAt + HOUR).toISOString(),
-  current: { tempC, windMs, symbol, precipNextHourMm: rain },
-  hourly: hoursFrom(fetchedAt, 12).map((time) => ({ time, tempC, symbol, precipMm: rain })),
-});
+/** Each value is one for all hours, or a list by the hour. After its list, rain stops and the rest stay as they were. */
+function hourly(now, { tempC = 21, windMs = 3, rain = 0, symbol = 'fair_day' } = {}) {
+  const at = (value, hour) => (Array.isArray(value) ? (value[hour] ?? value.at(-1)) : value);
+  return hoursFrom(now, 30).map((time, hour) => ({
+    time,
+    tempC: at(tempC, hour),
+    windMs: at(windMs, hour),
+    symbol: at(symbol, hour),
+    precipMm: Array.isArray(rain) ? (rain[hour] ?? 0) : rain,
+  }));
+}
 
-/** A reply in the provider's form. `rain` is one amount, or one for each hour. */
-const reply = (now, { tempC = 21, windMs = 3, rain = 0, symbol = 'fair_day' } = {}) => ({
+/** A stored forecast. */
+function forecast(fetchedAt, weather) {
+  const hours = hourly(fetchedAt, weather).slice(0, 27);
+  const { tempC, windMs, symbol, precipMm } = hours[0];
+  return {
+    lat: -33.87,
+    lon: 151.21,
+    fetchedAt: new Date(fetchedAt).toISOString(),
+    expiresAt: new Date(fetchedAt + HOUR).toISOString(),
+    current: { tempC, windMs, symbol, precipNextHourMm: precipMm },
+    hourly: hours,
+  };
+}
+
+/** A reply in the provider's form. */
+const reply = (now, weather) => ({
   properties: {
-    timeseries: hoursFrom(now, 14).map((time, hour) => ({
+    timeseries: hourly(now, weather).map(({ time, tempC, windMs, symbol, precipMm }) => ({
       time,
       data: {
         instant: { details: { air_temperature: tempC, wind_speed: windMs } },
-        next_1_hours: {
-          summary: { symbol_code: symbol },
-          details: { precipitation_amount: Array.isArray(rain) ? (rain[hour] ?? 0) : rain },
-        },
+        next_1_hours: { summary: { symbol_code: symbol }, details: { precipitation_amount: precipMm } },
       },
     })),
   },
 });
 
 /** Storage's texts by key, for someone past the welcome. */
-function toStorage({ activities = [], items = [], checkIns = [], settings, weather } = {}) {
+function toStorage({ activities = [], items = [], checkIns = [], repeats, settings, weather } = {}) {
   const rows = {
-    'planner:format': 1,
+    'planner:format': 2,
     'planner:activities': activities,
+    ...(repeats && { 'planner:repeats': repeats }),
     'planner:settings': {
       unit: 'C',
       locationEnabled: false,
@@ -102,6 +134,13 @@ function toStorage({ activities = [], items = [], checkIns = [], settings, weath
   return Object.fromEntries(Object.entries(rows).map(([key, value]) => [key, JSON.stringify(value)]));
 }
 
+/** The text of a saved copy. */
+function copyOf(data) {
+  const rows = Object.entries(toStorage(data)).map(([key, text]) => [key.replace('planner:', ''), JSON.parse(text)]);
+  const { format, ...rest } = Object.fromEntries(rows);
+  return JSON.stringify({ app: 'mood-based-day-planner', format, savedAt: AT, rows: rest });
+}
+
 function fromStorage(texts) {
   const rowsOf = (name) =>
     Object.keys(texts)
@@ -112,6 +151,7 @@ function fromStorage(texts) {
     activities: rowsOf('activities'),
     items: rowsOf('items'),
     checkIns: rowsOf('checkIns'),
+    repeats: rowsOf('repeats'),
     settings: rowsOf('settings')[0],
     weather: rowsOf('weather')[0],
   };
@@ -119,5 +159,5 @@ function fromStorage(texts) {
 
 module.exports = {
   ...{ LEVELS, TODAY, MORNING, MINUTE, HOUR, WEATHER_ON },
-  ...{ daysFrom, activity, item, doneItem, checkIn, forecast, reply, toStorage, fromStorage },
+  ...{ daysFrom, activity, item, doneItem, checkIn, repeat, forecast, reply, copyOf, toStorage, fromStorage },
 };

@@ -52,7 +52,7 @@ export function Page({ ref, footer, children, ...header }: Props) {
       </KeyboardAwareScrollView>
       <PageFooter atScreenEdge={header.back === true}>
         {footer && pinned && (
-          <View onLayout={onFooterLayout} style={[layoutStyles.column, styles.footer]}>
+          <View testID="footer" onLayout={onFooterLayout} style={[layoutStyles.column, styles.footer]}>
             {footer}
           </View>
         )}

@@ -64,7 +64,8 @@ export function DaySchedule({ day, today, onDay }: Props) {
         below={<DayEnd day={day} empty={items.length === 0} reorderable={reorderableGroups(items).length > 0} />}
         // The stars have a place of their own, so that a tick moves no row and puts no star under the finger.
         status={
-          !rating && (
+          !rating &&
+          items.length > 0 && (
             <AppText color="secondary" style={styles.status}>
               {statusLine(items, day, today)}
             </AppText>

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { borderRadius, gap, palette } from '@/theme/tokens';
-import { AppText } from './AppText';
+import { AppText, SurfaceContext } from './AppText';
 import { Icon, type IconName } from './Icon';
 
 type Props = { icon: IconName; warning?: boolean; children: string };
@@ -9,8 +9,10 @@ type Props = { icon: IconName; warning?: boolean; children: string };
 export function Badge({ icon, warning, children }: Props) {
   return (
     <View style={[styles.tag, warning && styles.warning]}>
-      <Icon name={icon} size={16} />
-      <AppText variant="tag">{children}</AppText>
+      <SurfaceContext value="light">
+        <Icon name={icon} size={16} />
+        <AppText variant="tag">{children}</AppText>
+      </SurfaceContext>
     </View>
   );
 }
