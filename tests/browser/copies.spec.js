@@ -34,7 +34,7 @@ test("ten years are too many for a browser's store, and the old data stays", asy
 });
 
 test('a store that is nearly full says so beforehand, until the oldest year is removed', async ({ app }) => {
-  await app.launch(history({ days: 1300, activityCount: 30 }));
+  await app.launch(history({ days: 1420, activityCount: 30 }));
   await app.see(/is nearly full/);
   for (const name of ['Make room', 'Save a copy', 'Remove 2023', 'Remove']) await app.tap(name);
   await app.notSee(/is nearly full/);

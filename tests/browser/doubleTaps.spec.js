@@ -33,9 +33,9 @@ function controlKinds() {
 
 /** Runs in the page. New ids and times differ from one run to the next, so they are left out. */
 function snapshot() {
-  const states = [...document.querySelectorAll('[aria-checked], [aria-expanded], input, textarea')].map(
-    (each) => each.ariaChecked ?? each.ariaExpanded ?? each.value,
-  );
+  const states = [...document.querySelectorAll('[aria-checked], [aria-expanded], input, textarea')]
+    .filter((each) => each.checkVisibility({ visibilityProperty: true }))
+    .map((each) => each.ariaChecked ?? each.ariaExpanded ?? each.value);
   const screens = [...document.querySelectorAll('[role=main], [role=dialog]')].map(({ innerText }) => innerText);
   const typing = document.activeElement.matches('input, textarea');
   return [

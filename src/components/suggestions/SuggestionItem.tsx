@@ -6,9 +6,9 @@ import { Emoji } from '@/components/ui/Emoji';
 import { ListItem } from '@/components/ui/ListItem';
 import type { Activity } from '@/data/model';
 import type { OutdoorBadge } from '@/logic/weatherWords';
-import { joined, shortMinutes, spokenMinutes } from '@/logic/words';
+import { joined, spokenMinutes } from '@/logic/words';
 import { gap } from '@/theme/tokens';
-import { spokenBadge, WeatherBadge } from './WeatherBadge';
+import { WeatherBadge } from './WeatherBadge';
 
 type Props = Omit<ComponentProps<typeof ListItem>, 'title' | 'label'> & {
   activity: Activity;
@@ -23,11 +23,21 @@ export function SuggestionItem({ activity, reason, badge, left, ...rest }: Props
     <ListItem
       {...rest}
       title={name}
-      label={joined([name, spokenMinutes(durationMin), outdoor && spokenBadge(badge), reason, description], '. ')}
+      label={joined(
+        [
+          name,
+          spokenMinutes(durationMin),
+          outdoor && badge.words,
+          reason,
+          description,
+          outdoor && (badge.warning ? 'Outdoors, with a warning' : 'Outdoors'),
+        ],
+        '. ',
+      )}
       titleNote={
         durationMin !== null && (
           <AppText variant="tag" color="secondary">
-            {shortMinutes(durationMin)}
+            {spokenMinutes(durationMin)}
           </AppText>
         )
       }
@@ -38,15 +48,15 @@ export function SuggestionItem({ activity, reason, badge, left, ...rest }: Props
         </View>
       }
     >
+      {outdoor && <WeatherBadge badge={badge} />}
+      <AppText variant="tag" color="accent">
+        {reason}
+      </AppText>
       {description !== '' && (
         <AppText variant="small" color="secondary">
           {description}
         </AppText>
       )}
-      <AppText variant="tag" color="accent">
-        {reason}
-      </AppText>
-      {outdoor && <WeatherBadge badge={badge} />}
     </ListItem>
   );
 }

@@ -22,8 +22,6 @@ const ICONS: Record<OutdoorBadge['topic'], IconName> = {
   unknown: 'help-circle',
 };
 
-export const spokenBadge = ({ warning, words }: OutdoorBadge) => `Outdoors, ${warning ? 'warning: ' : ''}${words}`;
-
 /** A late forecast must not move the rows below, so the badge never gets lower, and while it waits it has room for two lines. */
 export function WeatherBadge({ badge }: Props) {
   const waiting = useForecastStatus().status === 'loading' && badge.topic === 'unknown';

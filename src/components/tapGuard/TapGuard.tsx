@@ -1,8 +1,11 @@
 import { useSyncExternalStore } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { useKeepFocus } from '@/hooks/useAnnouncements';
 import { getLastTap, SLIP_DISTANCE, watchTaps } from './lastTap';
+
+// In a browser, a click on the patch would take focus from the field that the first tap led to.
+const KEEPS_FOCUS = Platform.select<object>({ web: { onMouseDown: (event: Event) => event.preventDefault() } });
 
 /** An unseen patch under the finger. It keeps a double tap from text fields too, which no press handler can. */
 export function TapGuard() {
@@ -12,6 +15,7 @@ export function TapGuard() {
   return (
     <View
       testID="tap-guard"
+      {...KEEPS_FOCUS}
       collapsable={false}
       onStartShouldSetResponder={() => true}
       style={[styles.patch, { left: tap.point.x - SLIP_DISTANCE, top: tap.point.y - SLIP_DISTANCE }]}
