@@ -1,1 +1,3 @@
-export { UnknownLinkPage as default } from '@/pages/UnknownLinkPage';
+import { lazyPage } from '@/shell/lazyPage';
+
+export default lazyPage('UnknownLinkPage');

@@ -1,1 +1,3 @@
-export { CheckInPage as default } from '@/pages/CheckInPage';
+import { lazyPage } from '@/shell/lazyPage';
+
+export default lazyPage('CheckInPage');

@@ -1,1 +1,3 @@
-export { MakeRoomPage as default } from '@/pages/MakeRoomPage';
+import { lazyPage } from '@/shell/lazyPage';
+
+export default lazyPage('MakeRoomPage');

@@ -1,1 +1,3 @@
-export { ReorderLibraryPage as default } from '@/pages/ReorderLibraryPage';
+import { lazyPage } from '@/shell/lazyPage';
+
+export default lazyPage('ReorderLibraryPage');

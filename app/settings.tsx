@@ -1,1 +1,3 @@
-export { SettingsPage as default } from '@/pages/SettingsPage';
+import { lazyPage } from '@/shell/lazyPage';
+
+export default lazyPage('SettingsPage');

@@ -1,1 +1,3 @@
-export { SuggestionsPage as default } from '@/pages/SuggestionsPage';
+import { lazyPage } from '@/shell/lazyPage';
+
+export default lazyPage('SuggestionsPage');

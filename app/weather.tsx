@@ -1,1 +1,3 @@
-export { WeatherPage as default } from '@/pages/WeatherPage';
+import { lazyPage } from '@/shell/lazyPage';
+
+export default lazyPage('WeatherPage');

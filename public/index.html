@@ -35,10 +35,7 @@
         visibility: hidden;
         content-visibility: hidden;
       }
-      /* The gesture library would take vertical drags too, and the list would not scroll. */
-      [data-testid='swipe-row'] * {
-        touch-action: pan-y !important;
-      }
+
       #announcements {
         position: absolute;
         top: 0;

@@ -1,1 +1,3 @@
-export { LibraryPage as default } from '@/pages/LibraryPage';
+import { lazyPage } from '@/shell/lazyPage';
+
+export default lazyPage('LibraryPage');

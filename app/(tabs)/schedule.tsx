@@ -1,1 +1,3 @@
-export { SchedulePage as default } from '@/pages/SchedulePage';
+import { lazyPage } from '@/shell/lazyPage';
+
+export default lazyPage('SchedulePage');

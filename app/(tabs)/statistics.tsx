@@ -1,1 +1,3 @@
-export { StatisticsPage as default } from '@/pages/StatisticsPage';
+import { lazyPage } from '@/shell/lazyPage';
+
+export default lazyPage('StatisticsPage');

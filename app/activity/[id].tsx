@@ -1,1 +1,3 @@
-export { EditActivityPage as default } from '@/pages/EditActivityPage';
+import { lazyPage } from '@/shell/lazyPage';
+
+export default lazyPage('EditActivityPage');

@@ -1,1 +1,3 @@
-export { NewActivityPage as default } from '@/pages/NewActivityPage';
+import { lazyPage } from '@/shell/lazyPage';
+
+export default lazyPage('NewActivityPage');

@@ -36,6 +36,9 @@ export interface CheckIn {
   createdAt: string;
 }
 
+/** All that a list of suggestions needs of its check-in. */
+export type CheckInRef = Pick<CheckIn, 'id' | 'date' | 'level'>;
+
 export interface ScheduleItem {
   id: string;
   date: Day;

@@ -1,20 +1,25 @@
-import { useDeferredValue, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 
-/** False for a screen's first frame and true from then on, so that what is not needed yet does not hold that frame up. */
-export const useAfterFirstFrame = () => useDeferredValue(true, false);
+export interface LazyModule<Module> {
+  load(): Promise<Module>;
+  loaded?: Module;
+}
 
-/** Makes a hook for code that loads when first needed. Suspense would hold its first frame back by 300 ms. */
-export function createLazyModuleHook<Module>(load: () => Promise<Module>) {
-  let loaded: Module | undefined;
-  return function useLazyModule() {
-    const [state, setState] = useState({ module: loaded, failed: false });
-    useEffect(() => {
-      if (state.module) return;
-      load().then(
-        (module) => setState({ module: (loaded = module), failed: false }),
-        () => setState({ module: undefined, failed: true }),
-      );
-    }, [state.module]);
-    return state;
-  };
+/** Code that loads when it is first needed, or earlier when the app is idle. */
+export function lazyModule<Module>(importIt: () => Promise<Module>): LazyModule<Module> {
+  const lazy: LazyModule<Module> = { load: async () => (lazy.loaded = await importIt()) };
+  return lazy;
+}
+
+/** Suspense would hold the first frame back by 300 ms. */
+export function useLazyModule<Module>(lazy: LazyModule<Module>) {
+  const [state, setState] = useState(() => ({ module: lazy.loaded, failed: false }));
+  useEffect(() => {
+    if (state.module) return;
+    lazy.load().then(
+      (module) => setState({ module, failed: false }),
+      () => setState({ module: undefined, failed: true }),
+    );
+  }, [lazy, state.module]);
+  return state;
 }

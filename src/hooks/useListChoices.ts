@@ -1,4 +1,4 @@
-import type { Activity, CheckIn } from '@/data/model';
+import type { Activity, CheckInRef } from '@/data/model';
 import { toggled } from '@/logic/order';
 import { withSwap, type ListChoices, type ListRow } from '@/logic/suggestionList';
 import type { SwapOption } from '@/logic/swap';
@@ -10,7 +10,7 @@ import { useWhileFocused } from './useWhileFocused';
 /** The person's swaps and ticks on a check-in's list. */
 export const useListChoices = (key: ListKey) => useAppSelector((state) => choicesFor(state.listChoices, key));
 
-export function useListActions({ id, level, date }: CheckIn) {
+export function useListActions({ id, level, date }: CheckInRef) {
   const store = useAppStore();
   const dispatch = useAppDispatch();
   const choices = () => choicesFor(store.getState().listChoices, { id, level });

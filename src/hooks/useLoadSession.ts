@@ -86,7 +86,8 @@ export function useLoadSession() {
     setAttempt(next);
   }
 
-  const { session, restored, status, unread = attempt.unread } = result;
+  const { session, restored, status } = result;
+  const unread = result.unread ?? attempt.unread;
   return {
     session,
     restored,

@@ -1,12 +1,11 @@
-import { useRouter, type Href } from 'expo-router';
+import { router, type Href } from 'expo-router';
 
-import type { CheckIn, Day, EnergyLevel, ScheduleItem } from '@/data/model';
+import type { CheckInRef, Day, EnergyLevel, ScheduleItem } from '@/data/model';
 import type { ActivityPreset } from '@/logic/forms';
 import { useChangeView } from './useViewState';
 
 /** Every way between screens, so that paths are written once. */
 export function useNavigate() {
-  const router = useRouter();
   const changeView = useChangeView();
 
   function toTab(href: Href) {
@@ -29,7 +28,7 @@ export function useNavigate() {
       changeView({ checkInLevel });
       router.push('/check-in');
     },
-    editCheckIn: ({ date, id }: CheckIn) => router.push({ pathname: '/day/[date]/check-in', params: { date, id } }),
+    editCheckIn: ({ date, id }: CheckInRef) => router.push({ pathname: '/day/[date]/check-in', params: { date, id } }),
     suggestions: () => router.push('/suggestions'),
     newActivity(activityPreset?: ActivityPreset) {
       changeView({ activityPreset });

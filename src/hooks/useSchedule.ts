@@ -4,10 +4,10 @@ import type { Scope } from '@/logic/planChanges';
 import { changeItem, planActivity, reorderDay, replanFrom, setStatus, takeOffPlan } from '@/storage/actions/plan';
 import { selectDayItems } from '@/storage/selectors';
 import { useToday } from './useClock';
-import { useAppDispatch, useAppSelector } from './useStore';
+import { useAppDispatch, useAppSelector, useVisibleSelector } from './useStore';
 import { useChangeView, useViewState } from './useViewState';
 
-export const useDayItems = (day: Day) => useAppSelector((state) => selectDayItems(state, day));
+export const useDayItems = (day: Day) => useVisibleSelector((state) => selectDayItems(state, day));
 
 export const useRepeats = () => useAppSelector((state) => state.repeats);
 

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
-import type { Activity, CheckIn, Day } from '@/data/model';
+import type { Activity, CheckInRef, Day } from '@/data/model';
 import { rangeStart } from '@/logic/days';
 import { itemsToLighten } from '@/logic/lighten';
-import type { Outlook } from '@/logic/outlook';
+import { penaltyOf } from '@/logic/outlook';
 import { itemsBetween } from '@/logic/repeats';
 import { isSameList, listRows, type ListChoices } from '@/logic/suggestionList';
 import { leftOutByWeather, rankActivities, RATING_DAYS, type Suggestion } from '@/logic/suggestions';
@@ -16,13 +16,11 @@ import { useDayItems, useRepeats } from './useSchedule';
 import { useAppDispatch, useAppSelector, useAppStore } from './useStore';
 import { useOutlook } from './useWeather';
 
-const penaltyOf = (outlook: Outlook | null) => outlook?.causes.join() ?? '';
-
 /**
  * The list for a check-in. It is ranked by the history and the weather as they stood when it opened, so that no row
  * moves under a finger. Newer weather changes the badges, and the order only on `update`.
  */
-export function useSuggestions({ level, date: today }: CheckIn, { swaps, swappedOut }: ListChoices) {
+export function useSuggestions({ level, date: today }: CheckInRef, { swaps, swappedOut }: ListChoices) {
   const store = useAppStore();
   const activities = useAppSelector((state) => state.activities);
   const fetching = useAppSelector((state) => state.forecastCall.id !== null);
@@ -69,7 +67,7 @@ export function useSwapOptions(others: readonly Suggestion[], today: Day) {
   return swapOptions(others, { items, repeats: useRepeats() }, today);
 }
 
-export function useLighten({ level, date }: CheckIn) {
+export function useLighten({ level, date }: CheckInRef) {
   const dispatch = useAppDispatch();
   const activities = useAppSelector((state) => state.activities);
   const items = itemsToLighten(useDayItems(date), activities, level);

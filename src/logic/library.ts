@@ -1,5 +1,4 @@
 import type { Activity, EnergyLevel } from '@/data/model';
-import { STARTERS } from '@/data/starters';
 import { searchActivities } from './search';
 import { fold } from './text';
 
@@ -21,11 +20,6 @@ export const filterLibrary = (activities: readonly Activity[], { query, levels, 
     .filter(({ energyLevels }) => levels.length === 0 || levels.some((level) => energyLevels.includes(level)))
     .filter(({ favorite }) => favorite || !favoritesOnly)
     .sort((a, b) => Number(a.archived) - Number(b.archived));
-
-export function missingStarters(activities: readonly Activity[]) {
-  const names = new Set(activities.map(({ name }) => fold(name)));
-  return STARTERS.filter(({ name }) => !names.has(fold(name)));
-}
 
 /** Takes out the activity that was just saved, to show it first: a new one would be at the far end, and a filter can hide any. */
 export function withSavedFirst(

@@ -58,3 +58,6 @@ export function outlookAt(forecast: WeatherCache | null, now: number, localTime:
     betterFrom: better?.from ?? null,
   };
 }
+
+/** Equal for two outlooks that give the same scores for the same reasons. */
+export const penaltyOf = (outlook: Outlook | null) => outlook?.causes.join() ?? '';

@@ -56,6 +56,7 @@ export function entryRefusal(text: string): string | undefined {
 }
 
 export function lengthError(text: string, limit: number): string | undefined {
+  if (text.length <= limit) return undefined;
   const length = lengthOf(tidy(text));
   return length > limit ? `Use ${limit} characters or fewer. This has ${length}.` : undefined;
 }

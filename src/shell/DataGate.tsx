@@ -2,6 +2,7 @@ import { useEffect, type ReactNode } from 'react';
 import { Provider } from 'react-redux';
 
 import { showToast } from '@/components/toast/showToast';
+import { useIconFont } from '@/components/ui/Icon';
 import { useLoadSession } from '@/hooks/useLoadSession';
 import { StoredDataContext } from '@/hooks/useStoredData';
 import { LoadingScreen } from './LoadingScreen';
@@ -14,7 +15,8 @@ export function DataGate({ children }: Props) {
   useEffect(() => {
     if (restored) showToast('Your copy is restored');
   }, [restored]);
-  if (!session) {
+  const iconsReady = useIconFont();
+  if (!session || !iconsReady) {
     return (
       <LoadingScreen
         status={status}

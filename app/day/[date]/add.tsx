@@ -1,1 +1,3 @@
-export { AddToDayPage as default } from '@/pages/AddToDayPage';
+import { lazyPage } from '@/shell/lazyPage';
+
+export default lazyPage('AddToDayPage');

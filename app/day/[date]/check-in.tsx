@@ -1,1 +1,3 @@
-export { EditCheckInPage as default } from '@/pages/EditCheckInPage';
+import { lazyPage } from '@/shell/lazyPage';
+
+export default lazyPage('EditCheckInPage');

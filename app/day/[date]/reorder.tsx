@@ -1,1 +1,3 @@
-export { ReorderDayPage as default } from '@/pages/ReorderDayPage';
+import { lazyPage } from '@/shell/lazyPage';
+
+export default lazyPage('ReorderDayPage');

@@ -1,1 +1,3 @@
-export { ItemTimePage as default } from '@/pages/ItemTimePage';
+import { lazyPage } from '@/shell/lazyPage';
+
+export default lazyPage('ItemTimePage');

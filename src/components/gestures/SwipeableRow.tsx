@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 
-import { SurfaceContext, AppText } from '@/components/ui/AppText';
+import { AppText, SurfaceContext } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { SwipingContext } from '@/components/ui/Touchable';
 import { borderRadius, gap, palette } from '@/theme/tokens';
@@ -13,39 +13,47 @@ type Props = { label: string; onSwiped: () => void; children: ReactNode };
 const START_DISTANCE = 24;
 const SWIPE_DISTANCE = 96;
 
+/** The row follows the finger and nothing else moves, so it needs none of the library Swipeable's animated views. */
 export function SwipeableRow({ label, onSwiped, children }: Props) {
-  const [swiping, setSwiping] = useState(false);
+  const [shift, setShift] = useState<number | null>(null);
+  const pan = usePanGesture({
+    disableReanimated: true,
+    activeOffsetX: -START_DISTANCE,
+    failOffsetY: [-START_DISTANCE, START_DISTANCE],
+    onUpdate: ({ translationX }) => setShift(Math.min(0, translationX)),
+    onDeactivate({ translationX, canceled }) {
+      if (!canceled && translationX < -SWIPE_DISTANCE) onSwiped();
+      // A browser sends its click just after this, and that must still find the row swiping.
+      setTimeout(() => setShift(null), 0);
+    },
+  });
   return (
-    // public/index.html finds this wrapper by its testID, to let a browser scroll the list by touch.
-    <View testID="swipe-row">
-      <ReanimatedSwipeable
-        dragOffsetFromRight={-START_DISTANCE}
-        rightThreshold={SWIPE_DISTANCE}
-        onSwipeableOpenStartDrag={() => setSwiping(true)}
-        onSwipeableClose={() => setSwiping(false)}
-        onSwipeableWillOpen={onSwiped}
-        renderRightActions={() => (
+    <GestureDetector gesture={pan} touchAction="pan-y">
+      <View testID="swipe-row" collapsable={false}>
+        {shift !== null && (
           <View aria-hidden style={styles.behind}>
-            {swiping && (
-              <SurfaceContext value="light">
-                <Icon name="archive" />
-                <AppText variant="tag">{label}</AppText>
-              </SurfaceContext>
-            )}
+            <SurfaceContext value="light">
+              <Icon name="archive" />
+              <AppText variant="tag">{label}</AppText>
+            </SurfaceContext>
           </View>
         )}
-      >
-        <SwipingContext value={swiping}>{children}</SwipingContext>
-      </ReanimatedSwipeable>
-    </View>
+        <View collapsable={false} style={shift !== null && { transform: [{ translateX: shift }] }}>
+          <SwipingContext value={shift !== null}>{children}</SwipingContext>
+        </View>
+      </View>
+    </GestureDetector>
   );
 }
 
 const styles = StyleSheet.create({
   behind: {
-    minWidth: SWIPE_DISTANCE + gap.xl,
+    ...StyleSheet.absoluteFill,
+    flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'center',
+    justifyContent: 'flex-end',
+    gap: gap.xs,
+    paddingRight: gap.md,
     borderRadius: borderRadius.row,
     backgroundColor: palette.warning,
   },

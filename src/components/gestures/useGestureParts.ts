@@ -1,3 +1,5 @@
-import { createLazyModuleHook } from '@/hooks/useLazyModule';
+import { lazyModule, useLazyModule } from '@/hooks/useLazyModule';
 
-export const useGestureParts = createLazyModuleHook(() => import('./gestureParts'));
+export const lazyGestures = lazyModule(() => import('./gestureParts'));
+
+export const useGestureParts = () => useLazyModule(lazyGestures);

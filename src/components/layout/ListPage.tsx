@@ -60,6 +60,8 @@ export function ListPage<Item extends { id: string }>(props: Props<Item>) {
           initialNumToRender={screenful}
           maxToRenderPerBatch={4}
           windowSize={3}
+          // Without this, a change to one row renders every cell again.
+          strictMode
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[layoutStyles.column, Boolean(floating) && styles.clearOfButton, { minHeight }]}
         />

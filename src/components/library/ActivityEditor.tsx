@@ -1,7 +1,6 @@
 import { useState } from 'react';
 
 import { DiscardDialog } from '@/components/dialogs/DiscardDialog';
-import { Deferred } from '@/components/layout/Deferred';
 import { Page } from '@/components/layout/Page';
 import { showToast } from '@/components/toast/showToast';
 import { Button } from '@/components/ui/Button';
@@ -102,19 +101,17 @@ export function ActivityEditor({ activity, preset }: Props) {
         <DurationField hint={tooLong ? TOO_LONG : undefined} {...textField('duration')} />
         <SuggestSwitch value={values.suggest} onValueChange={(suggest) => set('suggest', suggest)} />
       </Card>
-      <Deferred>
-        <Card>
-          <ChipGroup<string>
-            label="Category"
-            options={CATEGORIES}
-            labelOf={String}
-            chosen={values.category}
-            onChoose={(option) => set('category', option)}
-          />
-        </Card>
-        {activity && <ActivityRepeats id={activity.id} />}
-        {activity && <DeleteActivity activity={activity} onDeleted={onDeleted} />}
-      </Deferred>
+      <Card>
+        <ChipGroup<string>
+          label="Category"
+          options={CATEGORIES}
+          labelOf={String}
+          chosen={values.category}
+          onChoose={(option) => set('category', option)}
+        />
+      </Card>
+      {activity && <ActivityRepeats id={activity.id} />}
+      {activity && <DeleteActivity activity={activity} onDeleted={onDeleted} />}
       <DiscardDialog guard={form.guard} />
     </Page>
   );

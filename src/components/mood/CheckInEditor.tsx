@@ -20,16 +20,24 @@ type Props = {
   /** What saving will do. */
   caption: string;
   initialValues: CheckInForm;
+  onChoose?: (level: EnergyLevel) => void;
   onSave: (level: EnergyLevel, note: string) => void;
 };
 
-export function CheckInEditor({ title, subtitle, caption, initialValues, onSave }: Props) {
+export function CheckInEditor({ title, subtitle, caption, initialValues, onChoose, onSave }: Props) {
   const form = useForm({
     initialValues,
     validate: validateCheckIn,
     onSubmit: ({ level, note }, finish) => level && finish() && onSave(level, note),
     worthKeeping: ({ note }) => tidy(note) !== initialValues.note,
   });
+  const { set } = form;
+
+  function choose(level: EnergyLevel) {
+    set('level', level);
+    onChoose?.(level);
+  }
+
   return (
     <Page
       back
@@ -45,7 +53,7 @@ export function CheckInEditor({ title, subtitle, caption, initialValues, onSave 
         </>
       }
     >
-      <LevelTiles chosen={form.values.level} onChoose={(level) => form.set('level', level)} />
+      <LevelTiles chosen={form.values.level} onChoose={choose} />
       <TextField
         label="Note (optional)"
         hint="Just for you. It is never in a shared plan."

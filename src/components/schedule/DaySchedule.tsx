@@ -27,7 +27,9 @@ export function DaySchedule({ day, today, onDay }: Props) {
   const [ratingId, setRatingId] = useState<string | null>(null);
   const [menuFor, setMenuFor] = useState<ScheduleItem | null>(null);
   const rating = items.find(({ id, status }) => id === ratingId && status === 'done');
-  const overlapping = overlappingIds(items);
+  // As plain text, so that a tick leaves them, and with them every other row, as they were.
+  const overlapping = [...overlappingIds(items)].join();
+  const firstUntimed = items.find(({ startTime }) => startTime === null)?.id;
   const inFuture = day > today;
   const add = () => navigate.addToDay(day);
 
@@ -54,8 +56,8 @@ export function DaySchedule({ day, today, onDay }: Props) {
         renderItem={({ item }) => (
           <ItemRow
             item={item}
-            heading={item === items.find(({ startTime }) => startTime === null) ? ANYTIME : undefined}
-            overlaps={overlapping.has(item.id)}
+            heading={item.id === firstUntimed ? ANYTIME : undefined}
+            overlaps={overlapping.split(',').includes(item.id)}
             inFuture={inFuture}
             onRate={setRatingId}
             onOpenMenu={openMenu}

@@ -1,16 +1,15 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Row } from '@/components/layout/Row';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Collapsible } from '@/components/ui/Collapsible';
 import { Heading } from '@/components/ui/Heading';
-import { createLazyModuleHook } from '@/hooks/useLazyModule';
-import { borderRadius, gap, palette } from '@/theme/tokens';
+import { useLazyModule } from '@/hooks/useLazyModule';
+import { borderRadius, gap, palette, sizes } from '@/theme/tokens';
+import { lazyPlots } from './lazyPlots';
 import type * as Plots from './plots';
-
-const usePlots = createLazyModuleHook(() => import('./plots'));
 
 type Props = {
   title: string;
@@ -29,14 +28,18 @@ type Props = {
 
 const HEIGHT = 140;
 const OVERHANG = 10;
+const DIGIT_WIDTH = 10;
 
 function Lines({ lines }: Pick<Props, 'lines'>) {
   return lines().map((line) => <AppText key={line}>{line}</AppText>);
 }
 
 export function ChartFrame({ title, scale, top, ticks, span, lines, draw, children }: Props) {
-  const { module: plots, failed } = usePlots();
-  const [width, setWidth] = useState(0);
+  const scaleWidth = DIGIT_WIDTH * (scale[0]?.length ?? 1);
+  const { module: plots, failed } = useLazyModule(lazyPlots);
+  // Right at the usual text size, so that the chart is drawn once, with the rest of the screen.
+  const expectedWidth = Math.min(useWindowDimensions().width, sizes.content) - 4 * gap.lg - gap.xs - scaleWidth;
+  const [width, setWidth] = useState(expectedWidth);
   const label = (text: string, index: number, style?: object) => (
     <AppText key={index} variant="small" color="secondary" style={style}>
       {text}
@@ -48,7 +51,7 @@ export function ChartFrame({ title, scale, top, ticks, span, lines, draw, childr
       {children}
       <View accessible role="img" aria-label={`${title} chart. Its figures follow as text.`}>
         <View aria-hidden style={styles.chart}>
-          <View style={styles.scale}>{scale.map((text, index) => label(text, index))}</View>
+          <View style={[styles.scale, { minWidth: scaleWidth }]}>{scale.map((text, index) => label(text, index))}</View>
           <View style={styles.body}>
             <View
               testID="plot"

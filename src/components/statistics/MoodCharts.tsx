@@ -1,6 +1,5 @@
 import { StyleSheet } from 'react-native';
 
-import { Deferred } from '@/components/layout/Deferred';
 import { Row } from '@/components/layout/Row';
 import { MoodFace } from '@/components/mood/MoodFace';
 import { AppText } from '@/components/ui/AppText';
@@ -43,21 +42,19 @@ export function MoodCharts({ days }: Props) {
           ))}
         </Row>
       </ChartFrame>
-      <Deferred>
-        <ChartFrame
-          {...axis}
-          title="Energy over time"
-          top={LEVELS.energized.score}
-          // The scale runs on below 1, so that the hardest days stand clear of the axis.
-          scale={['4', '3', '2', '1', ' ']}
-          lines={() => energyLines(days)}
-          draw={({ EnergyLine }, size) => <EnergyLine days={days} size={size} />}
-        >
-          <AppText variant="small" color="secondary">
-            {ENERGY_SCALE}
-          </AppText>
-        </ChartFrame>
-      </Deferred>
+      <ChartFrame
+        {...axis}
+        title="Energy over time"
+        top={LEVELS.energized.score}
+        // The scale runs on below 1, so that the hardest days stand clear of the axis.
+        scale={['4', '3', '2', '1', ' ']}
+        lines={() => energyLines(days)}
+        draw={({ EnergyLine }, size) => <EnergyLine days={days} size={size} />}
+      >
+        <AppText variant="small" color="secondary">
+          {ENERGY_SCALE}
+        </AppText>
+      </ChartFrame>
     </>
   );
 }

@@ -1,4 +1,3 @@
-import { Deferred } from '@/components/layout/Deferred';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useStatistics } from '@/hooks/useStatistics';
 import { MIN_CHECK_INS, MIN_RATINGS, type Range } from '@/logic/statistics';
@@ -20,19 +19,13 @@ export function RangeFigures({ range }: Props) {
       ) : (
         <MoodCharts days={moodDays} />
       )}
-      <Deferred>
-        <TopActivities
-          title="Most done"
-          whenEmpty="Activities appear here once you mark them done."
-          figures={mostDone}
-        />
-        <TopActivities
-          title="Most enjoyed"
-          whenEmpty={`An activity appears here once it has ${MIN_RATINGS} ratings.`}
-          figures={mostEnjoyed}
-        />
-        <CompletionChart completion={completion} byWeekday={completionByWeekday} />
-      </Deferred>
+      <TopActivities title="Most done" whenEmpty="Activities appear here once you mark them done." figures={mostDone} />
+      <TopActivities
+        title="Most enjoyed"
+        whenEmpty={`An activity appears here once it has ${MIN_RATINGS} ratings.`}
+        figures={mostEnjoyed}
+      />
+      <CompletionChart completion={completion} byWeekday={completionByWeekday} />
     </>
   );
 }

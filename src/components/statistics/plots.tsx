@@ -93,3 +93,17 @@ export function CompletionBars({ byWeekday, size }: { byWeekday: readonly Comple
   }));
   return <BarChart {...bare(size)} {...bars(size.width, data.length)} data={data} frontColor={palette.link} />;
 }
+
+const SAMPLE_SIZE = { width: 100, height: 100, overhang: 0, top: 4, bands: 2 };
+const SAMPLE_DAYS = [{ day: '', energy: 3, counts: { energized: 0, okay: 1, low: 0, overwhelmed: 0 } }];
+
+/** The least that runs the chart library's code, for warming it up unseen. */
+export function SamplePlots() {
+  return (
+    <>
+      <LevelBars days={SAMPLE_DAYS} size={SAMPLE_SIZE} />
+      <EnergyLine days={SAMPLE_DAYS} size={SAMPLE_SIZE} />
+      <CompletionBars byWeekday={[{ done: 0, total: 1 }]} size={SAMPLE_SIZE} />
+    </>
+  );
+}

@@ -1,52 +1,83 @@
-import { useState } from 'react';
+import { Activity, useState } from 'react';
 
 import { Page } from '@/components/layout/Page';
 import { CheckInEditor } from '@/components/mood/CheckInEditor';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import type { Day, EnergyLevel } from '@/data/model';
-import { useCheckInActions, useLatestCheckIn } from '@/hooks/useCheckIn';
+import type { EnergyLevel } from '@/data/model';
+import { useLatestCheckIn, useNewCheckIn } from '@/hooks/useCheckIn';
 import { useToday } from '@/hooks/useClock';
-import { useRefreshForecast } from '@/hooks/useWeather';
+import { useOutlook, useRefreshForecast } from '@/hooks/useWeather';
+import { penaltyOf } from '@/logic/outlook';
 import { SuggestionList } from './SuggestionList';
 
 type Props = { startOnList: boolean; level?: EnergyLevel; onSaved?: () => void };
 
-/** Check-in and Suggestions are two steps of one screen, so that Save has no navigation to wait for. */
+/**
+ * Check-in and Suggestions are two steps of one screen. The list is drawn out of sight as soon as a level is chosen,
+ * so that Save has only to show it.
+ */
 export function CheckInFlow({ startOnList, level, onSaved }: Props) {
   const today = useToday();
-  const checkIn = useLatestCheckIn(today);
-  const { add } = useCheckInActions();
-  const [step, setStep] = useState<{ listFor?: Day; level?: EnergyLevel }>(
-    startOnList ? { listFor: today } : { level },
-  );
+  const latest = useLatestCheckIn(today);
+  const { id, add, renew } = useNewCheckIn();
+  const [listDay, setListDay] = useState(startOnList ? today : null);
+  const [chosen, setChosen] = useState(level);
   useRefreshForecast();
 
-  function onSave(chosen: EnergyLevel, note: string) {
-    add(chosen, note);
-    setStep({ listFor: today });
+  // The unseen list is drawn afresh when the weather turns, so the one that opens is ranked by the weather at Save.
+  const penalty = penaltyOf(useOutlook());
+  const [rankedBy, setRankedBy] = useState(penalty);
+  if (!listDay && rankedBy !== penalty) setRankedBy(penalty);
+  const listed = listDay ? latest : chosen && { id, level: chosen };
+
+  function onSave(saved: EnergyLevel, note: string) {
+    add(saved, note);
+    setListDay(today);
     onSaved?.();
   }
 
-  if (!step.listFor) {
-    return (
-      <CheckInEditor
-        title="How are you feeling?"
-        subtitle="Pick the closest. You can change it any time."
-        caption="Next, a short list that suits you."
-        initialValues={{ level: step.level, note: '' }}
-        onSave={onSave}
-      />
-    );
+  function startAgain() {
+    renew();
+    setChosen(undefined);
+    setListDay(null);
   }
-  if (checkIn) return <SuggestionList key={checkIn.id + checkIn.level} checkIn={checkIn} />;
+
+  return (
+    <>
+      {!listDay && (
+        <CheckInEditor
+          title="How are you feeling?"
+          subtitle="Pick the closest. You can change it any time."
+          caption="Next, a short list that suits you."
+          initialValues={{ level: chosen, note: '' }}
+          onChoose={setChosen}
+          onSave={onSave}
+        />
+      )}
+      <Activity mode={listDay ? 'visible' : 'hidden'}>
+        {listed && (
+          <SuggestionList
+            key={[listed.id, listed.level, today, rankedBy].join()}
+            id={listed.id}
+            level={listed.level}
+            date={today}
+          />
+        )}
+      </Activity>
+      {listDay && !latest && <NoCheckIn newDay={today !== listDay} onCheckIn={startAgain} />}
+    </>
+  );
+}
+
+function NoCheckIn({ newDay, onCheckIn }: { newDay: boolean; onCheckIn: () => void }) {
   return (
     <Page back title="Suggestions">
       <EmptyState
-        title={today === step.listFor ? 'No check-in yet today' : "It's a new day"}
+        title={newDay ? "It's a new day" : 'No check-in yet today'}
         detail="Check in to get a list that suits how you feel now."
       >
-        <Button onPress={() => setStep({})}>Check in</Button>
+        <Button onPress={onCheckIn}>Check in</Button>
       </EmptyState>
     </Page>
   );

@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import type { CheckIn } from '@/data/model';
+import type { CheckInRef } from '@/data/model';
 import { useLighten } from '@/hooks/useSuggestions';
 import { gap } from '@/theme/tokens';
 
-type Props = { checkIn: CheckIn };
+type Props = { checkIn: CheckInRef };
 
 /** Once used it stays, so that nothing slides into its place. */
 export function LightenCard({ checkIn }: Props) {

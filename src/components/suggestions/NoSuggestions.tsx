@@ -3,7 +3,7 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import type { Activity, EnergyLevel } from '@/data/model';
 import { useNavigate } from '@/hooks/useNavigate';
-import { missingStarters } from '@/logic/library';
+import { missingStarters } from '@/logic/starters';
 import { noSuggestionsLine } from '@/logic/suggestionWords';
 
 type Props = { activities: readonly Activity[]; level: EnergyLevel };

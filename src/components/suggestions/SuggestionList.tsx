@@ -8,7 +8,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { WeatherCard } from '@/components/weather/WeatherCard';
 import { LEVELS } from '@/data/levels';
-import type { CheckIn } from '@/data/model';
+import type { CheckInRef } from '@/data/model';
 import { useListActions, useListChoices } from '@/hooks/useListChoices';
 import { useNavigate } from '@/hooks/useNavigate';
 import { useDayItems } from '@/hooks/useSchedule';
@@ -24,10 +24,8 @@ import { SuggestionFooter } from './SuggestionFooter';
 import { SuggestionRow } from './SuggestionRow';
 import { SwapDialog } from './SwapDialog';
 
-type Props = { checkIn: CheckIn };
-
-export function SuggestionList({ checkIn }: Props) {
-  const { level } = checkIn;
+export function SuggestionList({ id, level, date }: CheckInRef) {
+  const checkIn = { id, level, date };
   const navigate = useNavigate();
   const choices = useListChoices(checkIn);
   const actions = useListActions(checkIn);
@@ -37,12 +35,15 @@ export function SuggestionList({ checkIn }: Props) {
   const hasForecast = useForecast() !== null;
   const [refusal, setRefusal] = useState<string>();
   const [swapping, setSwapping] = useState<ListRow>();
-  const ticks = ticksOf(rows, dayItems, choices);
+  // Once the rows are added the screen is on its way out, and drawing them as planned would only hold that up.
+  const [lastTicks, setLastTicks] = useState<ReturnType<typeof ticksOf>>();
+  const ticks = lastTicks ?? ticksOf(rows, dayItems, choices);
   const adding = ticks.filter(({ ticked }) => ticked);
 
   function onAdd() {
     const outcome = actions.add(adding.map(({ row }) => row.activity));
     if (outcome.refusal !== undefined) return setRefusal(outcome.refusal);
+    setLastTicks(ticks);
     actions.close();
     navigate.todaysPlan();
     if (outcome.added.length > 0) showToast(addedLine(outcome.added.length));

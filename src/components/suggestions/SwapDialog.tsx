@@ -6,7 +6,7 @@ import { Column } from '@/components/layout/Column';
 import { Row } from '@/components/layout/Row';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import type { Activity, CheckIn } from '@/data/model';
+import type { Activity, CheckInRef } from '@/data/model';
 import { useLibraryActions } from '@/hooks/useLibrary';
 import { useSwapOptions } from '@/hooks/useSuggestions';
 import { useUndoable } from '@/hooks/useUndo';
@@ -21,7 +21,7 @@ type Props = {
   activity: Activity;
   /** Everything else that suits the level, best first. */
   others: readonly Suggestion[];
-  checkIn: CheckIn;
+  checkIn: CheckInRef;
   onChoose: (option: SwapOption) => void;
   onNew: () => void;
   onClose: () => void;

@@ -4,8 +4,8 @@ import { currentDay, timestamp } from '@/services/clock';
 import { newId } from '@/services/ids';
 import { checkInSaved } from '@/storage/slices/checkIns';
 
-export const checkIn = (level: EnergyLevel, note: string) =>
-  checkInSaved({ id: newId(), date: currentDay(), level, note: tidy(note), createdAt: timestamp() });
+export const checkIn = (level: EnergyLevel, note: string, id = newId()) =>
+  checkInSaved({ id, date: currentDay(), level, note: tidy(note), createdAt: timestamp() });
 
 /** Keeps its date, its time and its place among the day's check-ins. */
 export const editCheckIn = (before: CheckIn, level: EnergyLevel, note: string) =>

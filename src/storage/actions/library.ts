@@ -1,8 +1,8 @@
 import { LIMITS } from '@/data/limits';
 import type { Activity, ActivityDetails } from '@/data/model';
-import { missingStarters } from '@/logic/library';
 import { nextSortOrder } from '@/logic/order';
 import { relabel, unplan } from '@/logic/planChanges';
+import { missingStarters } from '@/logic/starters';
 import { currentDay, timestamp } from '@/services/clock';
 import { newId } from '@/services/ids';
 import { selectActivity } from '@/storage/selectors';

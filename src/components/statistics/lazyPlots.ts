@@ -1,0 +1,3 @@
+import { lazyModule } from '@/hooks/useLazyModule';
+
+export const lazyPlots = lazyModule(() => import('./plots'));

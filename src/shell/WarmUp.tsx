@@ -1,0 +1,43 @@
+import { Activity, useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+
+import { lazyGestures } from '@/components/gestures/useGestureParts';
+import { lazyPlots } from '@/components/statistics/lazyPlots';
+import { lazyPages } from './lazyPage';
+
+/** Long enough for the step before to be drawn, and for a tap to get in first. */
+const PAUSE_MS = 400;
+const pause = (ms = PAUSE_MS) => new Promise((resolve) => setTimeout(resolve, ms));
+
+type Props = { onCheckInReady: () => void };
+
+/** While Today is being read, loads and runs the code of the next screens, the likeliest first. It shows nothing. */
+export function WarmUp({ onCheckInReady }: Props) {
+  const [rehearsal, setRehearsal] = useState<ReactNode>();
+  const onReady = useEffectEvent(onCheckInReady);
+
+  useEffect(() => {
+    async function warmUp() {
+      await pause(50);
+      const { CheckInFlow } = await lazyPages.load();
+      setRehearsal(<CheckInFlow startOnList={false} />);
+      await pause();
+      onReady();
+      await pause(4 * PAUSE_MS);
+      const { SwipeableRow } = await lazyGestures.load();
+      setRehearsal(
+        <SwipeableRow label="" onSwiped={() => {}}>
+          {null}
+        </SwipeableRow>,
+      );
+      await pause();
+      const { SamplePlots } = await lazyPlots.load();
+      setRehearsal(<SamplePlots />);
+      await pause(4 * PAUSE_MS);
+      setRehearsal(null);
+    }
+    // Whatever fails here is loaded again, and reported, by the screen that needs it.
+    warmUp().catch(() => undefined);
+  }, []);
+
+  return <Activity mode="hidden">{rehearsal}</Activity>;
+}
