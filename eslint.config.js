@@ -4,7 +4,16 @@ const globals = require('globals');
 
 // A layer imports only from the layers after it.
 const LAYERS = ['shell', 'pages', 'components', 'hooks', 'storage', 'services', 'theme', 'logic', 'data'];
-const OUTSIDE = ['axios', 'expo-location', 'expo-clipboard', 'expo-crypto'];
+const OUTSIDE = [
+  'axios',
+  'expo-location',
+  'expo-clipboard',
+  'expo-crypto',
+  'expo-file-system',
+  'expo-sharing',
+  'expo-document-picker',
+  'expo-localization',
+];
 const STORE = ['react-redux', '@reduxjs/*', 'redux-persist', '@react-native-async-storage/*'];
 
 const ban = (group, message) => ({ group, message });

@@ -66,7 +66,10 @@ test("a week's figures", async () => {
   ]);
 
   // The higher the energy, the nearer the top.
-  const dots = screen.container.queryAll(({ type }) => type === 'RNSVGCircle').map(({ props }) => Math.round(props.cy));
+  const dots = screen
+    .getByLabelText(/^Energy over time chart/)
+    .queryAll(({ type }) => type === 'RNSVGCircle')
+    .map(({ props }) => Math.round(props.cy));
   expect(dots).toEqual([63, 115, 33]);
 
   await tap('30 days', 'radio');

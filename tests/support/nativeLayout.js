@@ -106,7 +106,7 @@ function build(Yoga, element, modals, extraStyle) {
   }
   for (const child of element.children) {
     if (child.type === 'Modal') modals.push(child);
-    else if (child.props.activityState !== 0) {
+    else if (child.props.activityState !== 0 && StyleSheet.flatten(child.props.style)?.display !== 'none') {
       box.children.push(build(Yoga, child, modals, type === 'RCTScrollView' && props.contentContainerStyle));
       box.node.insertChild(box.children.at(-1).node, box.children.length - 1);
     }
