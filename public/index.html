@@ -35,7 +35,10 @@
         visibility: hidden;
         content-visibility: hidden;
       }
-
+      /* The gesture library forgets its own touchAction, which would stop a touch from scrolling the Library. */
+      [data-testid='swipe-row'] {
+        touch-action: pan-y !important;
+      }
       #announcements {
         position: absolute;
         top: 0;

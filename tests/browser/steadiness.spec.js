@@ -129,7 +129,10 @@ test('overwhelmed, with the starters, the rows and the offer to lighten fit, and
   await app.tap(/^Stretch/);
   await expect(page.getByTestId('toast')).toBeVisible();
   await app.rest();
-  const [[toast], [footer]] = [await boxes(page.getByTestId('toast')), await boxes(page.getByTestId('footer'))];
+  const [[toast], [footer]] = [
+    await boxes(page.getByTestId('toast')),
+    await boxes(page.getByTestId('footer').filter({ visible: true })),
+  ];
   expect(toast.bottom).toBeLessThan(footer.top);
   await page.reload();
   await app.see('Edit check-in');

@@ -18,6 +18,7 @@ export function SwipeableRow({ label, onSwiped, children }: Props) {
   const [shift, setShift] = useState<number | null>(null);
   const pan = usePanGesture({
     disableReanimated: true,
+
     activeOffsetX: -START_DISTANCE,
     failOffsetY: [-START_DISTANCE, START_DISTANCE],
     onUpdate: ({ translationX }) => setShift(Math.min(0, translationX)),
@@ -28,7 +29,7 @@ export function SwipeableRow({ label, onSwiped, children }: Props) {
     },
   });
   return (
-    <GestureDetector gesture={pan} touchAction="pan-y">
+    <GestureDetector gesture={pan}>
       <View testID="swipe-row" collapsable={false}>
         {shift !== null && (
           <View aria-hidden style={styles.behind}>
