@@ -23,7 +23,7 @@ test('a dialog turns with the phone, starts at its title, and closes on the esca
   expect(modal.props.supportedOrientations).toEqual(expect.arrayContaining(['portrait', 'landscape']));
   const stops = modal.queryAll(({ type, props }) => props.accessible || type === 'Text');
   expect(stops[0]).toHaveTextContent(/^Delete Physio/);
-  await fireEvent(screen.getByTestId('dialog'), 'accessibilityEscape');
+  await fireEvent(modal.queryAll(({ props }) => props.accessibilityViewIsModal)[0], 'accessibilityEscape');
   expect(hosts('Modal')).toEqual([]);
 });
 

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { PixelRatio, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Row } from '@/components/layout/Row';
 import { AppText } from '@/components/ui/AppText';
@@ -26,9 +26,12 @@ type Props = {
   children: ReactNode;
 };
 
-const HEIGHT = 140;
+// A chart grows with a phone's text size, so that each label stays beside its line.
+const TEXT_SCALE = Math.max(1, PixelRatio.getFontScale());
+const HEIGHT = 140 * TEXT_SCALE;
+const DIGIT_WIDTH = 10 * TEXT_SCALE;
+const LABEL_HEIGHT = 20 * TEXT_SCALE;
 const OVERHANG = 10;
-const DIGIT_WIDTH = 10;
 
 function Lines({ lines }: Pick<Props, 'lines'>) {
   return lines().map((line) => <AppText key={line}>{line}</AppText>);
@@ -78,8 +81,8 @@ export function ChartFrame({ title, scale, top, ticks, span, lines, draw, childr
 
 const styles = StyleSheet.create({
   chart: { flexDirection: 'row', gap: gap.xs },
-  scale: { height: HEIGHT + 2 * OVERHANG, alignItems: 'flex-end', justifyContent: 'space-between' },
-  body: { flex: 1 },
+  scale: { height: HEIGHT + LABEL_HEIGHT, alignItems: 'flex-end', justifyContent: 'space-between' },
+  body: { flex: 1, paddingTop: LABEL_HEIGHT / 2 - OVERHANG },
   plot: {
     height: HEIGHT + 2 * OVERHANG,
     overflow: 'hidden',
