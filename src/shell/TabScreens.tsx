@@ -1,24 +1,24 @@
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
-import { useState } from 'react';
 
 import { TabBar, TABS } from '@/components/nav/TabBar';
 import { palette } from '@/theme/tokens';
 import { WarmUp } from './WarmUp';
 
 const OPTIONS = { headerShown: false, sceneStyle: { backgroundColor: palette.screen } };
+// In any order but that of their files, the router would draw every screen a second time at start-up.
+const SCREENS = TABS.map(({ name }) => name).sort();
+
 const tabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
 
 export function TabScreens() {
-  // "Add to today" ends on the Schedule, so that tab is made ready while Today is being read.
-  const [started, setStarted] = useState(false);
   return (
     <>
       <Tabs backBehavior="history" screenOptions={OPTIONS} tabBar={tabBar}>
-        {TABS.map(({ name }) => (
-          <Tabs.Screen key={name} name={name} options={{ lazy: !(started && name === 'schedule') }} />
+        {SCREENS.map((name) => (
+          <Tabs.Screen key={name} name={name} />
         ))}
       </Tabs>
-      <WarmUp onCheckInReady={() => setStarted(true)} />
+      <WarmUp />
     </>
   );
 }

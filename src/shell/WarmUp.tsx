@@ -1,4 +1,5 @@
-import { Activity, useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { router } from 'expo-router';
+import { Activity, useEffect, useState, type ReactNode } from 'react';
 
 import { lazyGestures } from '@/components/gestures/useGestureParts';
 import { lazyPlots } from '@/components/statistics/lazyPlots';
@@ -8,12 +9,9 @@ import { lazyPages } from './lazyPage';
 const PAUSE_MS = 400;
 const pause = (ms = PAUSE_MS) => new Promise((resolve) => setTimeout(resolve, ms));
 
-type Props = { onCheckInReady: () => void };
-
 /** While Today is being read, loads and runs the code of the next screens, the likeliest first. It shows nothing. */
-export function WarmUp({ onCheckInReady }: Props) {
+export function WarmUp() {
   const [rehearsal, setRehearsal] = useState<ReactNode>();
-  const onReady = useEffectEvent(onCheckInReady);
 
   useEffect(() => {
     async function warmUp() {
@@ -21,7 +19,8 @@ export function WarmUp({ onCheckInReady }: Props) {
       const { CheckInFlow } = await lazyPages.load();
       setRehearsal(<CheckInFlow startOnList={false} />);
       await pause();
-      onReady();
+      // "Add to today" ends there. Under another screen, the router would make a second set of tabs for it.
+      if (!router.canDismiss()) router.prefetch('/schedule');
       await pause(4 * PAUSE_MS);
       const { SwipeableRow } = await lazyGestures.load();
       setRehearsal(
