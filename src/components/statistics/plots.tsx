@@ -34,6 +34,8 @@ const bare = ({ width, height, top, bands }: PlotSize) => ({
   disablePress: true,
 });
 
+const UNLABELLED = { labelComponent: () => null };
+
 function bars(width: number, count: number) {
   const slot = width / count;
   const spacing = count > 30 ? 0 : slot / 4;
@@ -45,7 +47,7 @@ export function LevelBars({ days, size }: { days: readonly MoodDay[]; size: Plot
   const stackData = days.map(({ counts }) => {
     const levels = [...LEVEL_ORDER].reverse().filter((level) => counts[level] > 0);
     const stacks = levels.map((level) => ({ value: counts[level], color: levelColors[level][1] }));
-    return { stacks: stacks.length > 0 ? stacks : [{ value: 0, color: 'transparent' }] };
+    return { ...UNLABELLED, stacks: stacks.length > 0 ? stacks : [{ value: 0, color: 'transparent' }] };
   });
   return <BarChart {...bare(size)} {...bars(size.width, days.length)} stackData={stackData} />;
 }
@@ -57,7 +59,7 @@ export function EnergyLine({ days, size }: { days: readonly MoodDay[]; size: Plo
     <>
       <LineChart
         {...bare(size)}
-        data={days.map(({ energy }) => ({ value: energy ?? undefined }))}
+        data={days.map(({ energy }) => ({ ...UNLABELLED, value: energy ?? undefined }))}
         interpolateMissingValues={false}
         spacing={slot}
         initialSpacing={slot / 2}
@@ -89,6 +91,7 @@ const THIN_LINE = 2;
 
 export function CompletionBars({ byWeekday, size }: { byWeekday: readonly Completion[]; size: PlotSize }) {
   const data = byWeekday.map((completion) => ({
+    ...UNLABELLED,
     value: completion.total > 0 ? Math.max(THIN_LINE, percentOf(completion) ?? 0) : 0,
   }));
   return <BarChart {...bare(size)} {...bars(size.width, data.length)} data={data} frontColor={palette.link} />;

@@ -1,4 +1,4 @@
-import { useSyncExternalStore } from 'react';
+import { useEffect, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
 import { useKeepFocus } from '@/hooks/useAnnouncements';
@@ -9,7 +9,9 @@ const KEEPS_FOCUS = Platform.select<object>({ web: { onMouseDown: (event: Event)
 
 /** An unseen patch under the finger. It keeps a double tap from text fields too, which no press handler can. */
 export function TapGuard() {
-  const tap = useSyncExternalStore(watchTaps, getLastTap);
+  // As an external store, the guard's ending would be urgent, and would restart whatever the tap left drawing.
+  const [tap, setTap] = useState(getLastTap);
+  useEffect(() => watchTaps(() => setTap(getLastTap())), []);
   useKeepFocus(tap);
   if (!tap?.point || tap.repeats) return null;
   return (
