@@ -26,15 +26,15 @@ export function LibraryPage() {
   const gestures = useGestureParts();
   const [filter, setFilter] = useState(NO_FILTER);
   const [menuFor, setMenuFor] = useState<Activity | null>(null);
+  const forgetSaved = () => saved && changeView({ savedActivity: undefined });
+  useWhileFocused(() => forgetSaved);
+
   const { justSaved, rest } = withSavedFirst(filterLibrary(activities, filter), activities, saved);
   const rows = justSaved ? [justSaved, ...rest] : rest;
   const firstArchived = rest.find(({ archived }) => archived);
   const canReorder = !isFiltering(filter);
   const empty = activities.length === 0;
   const add = () => navigate.newActivity();
-
-  const forgetSaved = () => saved && changeView({ savedActivity: undefined });
-  useWhileFocused(() => forgetSaved);
 
   function onFilter(next: LibraryFilter) {
     forgetSaved();

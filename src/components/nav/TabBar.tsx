@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import { useEffect, useRef } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
 import { Grid } from '@/components/layout/Grid';
@@ -15,7 +16,7 @@ export const TABS = [
   { name: 'statistics', label: 'Statistics', icon: 'stats-chart' },
 ] as const;
 
-type Props = { tab: (typeof TABS)[number]; active: boolean; onOpen: () => void };
+type Props = { tab: (typeof TABS)[number]; active: boolean; onOpen: (name: string) => void };
 
 function TabButton({ tab, active, onOpen }: Props) {
   const { label, icon } = tab;
@@ -25,7 +26,7 @@ function TabButton({ tab, active, onOpen }: Props) {
       ? ({ role: 'button', label: `${label}, tab, ${TABS.indexOf(tab) + 1} of ${TABS.length}` } as const)
       : ({ role: 'tab', label } as const);
   return (
-    <Touchable {...spoken} selected={active} onPress={() => active || onOpen()} style={styles.tab}>
+    <Touchable {...spoken} selected={active} onPress={() => active || onOpen(tab.name)} style={styles.tab}>
       <View style={[styles.pill, active && styles.activePill]}>
         <SurfaceContext value={active ? 'light' : 'dark'}>
           <Icon name={active ? icon : `${icon}-outline`} />
@@ -39,23 +40,26 @@ function TabButton({ tab, active, onOpen }: Props) {
 export function TabBar({ state, navigateToTab, insets }: BottomTabBarProps) {
   const started = useSetting('onboardingDone');
   const current = state.routes[state.index]?.name;
+  // The router hands these over anew at every navigation, which would draw all four buttons again.
+  const latest = useRef({ state, navigateToTab });
+  useEffect(() => {
+    latest.current = { state, navigateToTab };
+  });
+
+  function open(tabName: string) {
+    const route = latest.current.state.routes.find(({ name }) => name === tabName);
+    if (route) latest.current.navigateToTab(route.key);
+  }
+
   // The welcome stands where Today will be.
   if (!started && current === 'index') return null;
 
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <Grid role="tablist" style={[layoutStyles.column, styles.tabs]}>
-        {TABS.map((tab) => {
-          const route = state.routes.find(({ name }) => name === tab.name);
-          return (
-            <TabButton
-              key={tab.name}
-              tab={tab}
-              active={tab.name === current}
-              onOpen={() => route && navigateToTab(route.key)}
-            />
-          );
-        })}
+        {TABS.map((tab) => (
+          <TabButton key={tab.name} tab={tab} active={tab.name === current} onOpen={open} />
+        ))}
       </Grid>
     </View>
   );

@@ -39,8 +39,8 @@ function NextItem({ item, first }: { item: ScheduleItem; first: boolean }) {
 type Props = { today: Day };
 
 export function PlanSummary({ today }: Props) {
-  const { total, done, skipped, next } = dayProgress(useDayItems(today));
   const navigate = useNavigate();
+  const { total, done, skipped, next } = dayProgress(useDayItems(today));
   return (
     <Column>
       <Row spread>
