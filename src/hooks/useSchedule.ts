@@ -1,13 +1,25 @@
+import { shallowEqual } from 'react-redux';
+
 import type { Day, ScheduleItem, Timing } from '@/data/model';
 import { isDay } from '@/logic/days';
 import type { Scope } from '@/logic/planChanges';
 import { changeItem, planActivity, reorderDay, replanFrom, setStatus, takeOffPlan } from '@/storage/actions/plan';
-import { selectDayItems } from '@/storage/selectors';
+import { selectDayItems, selectScheduleRows } from '@/storage/selectors';
 import { useToday } from './useClock';
 import { useAppDispatch, useAppSelector, useVisibleSelector } from './useStore';
 import { useChangeView, useViewState } from './useViewState';
 
 export const useDayItems = (day: Day) => useVisibleSelector((state) => selectDayItems(state, day));
+
+/** Each row reads its own item, so that a tick draws that row and leaves the list alone. */
+export const useScheduleRows = (day: Day) =>
+  useVisibleSelector(
+    (state) => selectScheduleRows(state, day),
+    (a, b) => a.length === b.length && a.every((row, index) => shallowEqual(row, b[index])),
+  );
+
+export const useDayItem = (day: Day, id: string) =>
+  useAppSelector((state) => selectDayItems(state, day).find((item) => item.id === id));
 
 export const useRepeats = () => useAppSelector((state) => state.repeats);
 

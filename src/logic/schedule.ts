@@ -22,7 +22,7 @@ export function reorderableGroups(ordered: readonly ScheduleItem[]): { title: st
     .filter(({ entries }) => entries.length > 1);
 }
 
-export function overlappingIds(items: readonly ScheduleItem[]): Set<string> {
+function overlappingIds(items: readonly ScheduleItem[]): Set<string> {
   const spans = items.flatMap(({ id, startTime, durationMin, status }) =>
     startTime === null || status === 'skipped'
       ? []
@@ -32,6 +32,19 @@ export function overlappingIds(items: readonly ScheduleItem[]): Set<string> {
     spans.some((b) => a !== b && (a.start === b.start || (a.start < b.end && b.start < a.end))),
   );
   return new Set(clashing.map(({ id }) => id));
+}
+
+/** What the Schedule's list needs of a day's ordered items. A tick or a rating changes none of it. */
+export function scheduleRows(ordered: readonly ScheduleItem[]) {
+  const overlapping = overlappingIds(ordered);
+  const firstUntimed = ordered.find(({ startTime }) => startTime === null);
+  return ordered.map((item) => ({
+    id: item.id,
+    // Without its date, a repeat keeps its row from one day to the next.
+    key: item.id.replace(item.date, ''),
+    heading: item === firstUntimed ? ANYTIME : undefined,
+    overlaps: overlapping.has(item.id),
+  }));
 }
 
 /** "09:00 to 09:20", "09:00" or "Anytime". An end past midnight shows as 23:59. */

@@ -4,7 +4,7 @@ import type { Day } from '@/data/model';
 import { monthOf } from '@/logic/days';
 import { bySortOrder } from '@/logic/order';
 import { occurrencesOn, withOccurrences } from '@/logic/repeats';
-import { inScheduleOrder } from '@/logic/schedule';
+import { inScheduleOrder, scheduleRows } from '@/logic/schedule';
 import type { RootState } from './store';
 
 /** Every activity, in the person's order. */
@@ -25,6 +25,8 @@ export const selectDayItems = createSelector(
   (month, occurrences, day) =>
     inScheduleOrder(withOccurrences(month?.filter(({ date }) => date === day) ?? [], occurrences)),
 );
+
+export const selectScheduleRows = createSelector([selectDayItems], scheduleRows);
 
 /** A day's check-ins, in the order saved. */
 export const selectDayCheckIns = createSelector(

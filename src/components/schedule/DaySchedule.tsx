@@ -7,8 +7,8 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import type { Day, ScheduleItem } from '@/data/model';
 import { useNavigate } from '@/hooks/useNavigate';
-import { useDayItems } from '@/hooks/useSchedule';
-import { ANYTIME, overlappingIds, reorderableGroups, statusLine } from '@/logic/schedule';
+import { useDayItems, useScheduleRows } from '@/hooks/useSchedule';
+import { reorderableGroups, statusLine } from '@/logic/schedule';
 import { sizes } from '@/theme/tokens';
 import { DayEnd } from './DayEnd';
 import { DaySwitcher } from './DaySwitcher';
@@ -23,13 +23,11 @@ const SCREENFUL = 9;
 
 export function DaySchedule({ day, today, onDay }: Props) {
   const items = useDayItems(day);
+  const rows = useScheduleRows(day);
   const navigate = useNavigate();
   const [ratingId, setRatingId] = useState<string | null>(null);
   const [menuFor, setMenuFor] = useState<ScheduleItem | null>(null);
   const rating = items.find(({ id, status }) => id === ratingId && status === 'done');
-  // As plain text, so that a tick leaves them, and with them every other row, as they were.
-  const overlapping = [...overlappingIds(items)].join();
-  const firstUntimed = items.find(({ startTime }) => startTime === null)?.id;
   const inFuture = day > today;
   const add = () => navigate.addToDay(day);
 
@@ -50,14 +48,15 @@ export function DaySchedule({ day, today, onDay }: Props) {
             <ShareButton day={day} disabled={items.length === 0} />
           </Row>
         }
-        data={items}
+        data={rows}
         dataKey={day}
         screenful={SCREENFUL}
-        renderItem={({ item }) => (
+        renderItem={({ item: { id, heading, overlaps } }) => (
           <ItemRow
-            item={item}
-            heading={item.id === firstUntimed ? ANYTIME : undefined}
-            overlaps={overlapping.split(',').includes(item.id)}
+            day={day}
+            id={id}
+            heading={heading}
+            overlaps={overlaps}
             inFuture={inFuture}
             onRate={setRatingId}
             onOpenMenu={openMenu}

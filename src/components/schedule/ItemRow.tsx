@@ -7,15 +7,16 @@ import { Emoji } from '@/components/ui/Emoji';
 import { Heading } from '@/components/ui/Heading';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListItem } from '@/components/ui/ListItem';
-import type { ScheduleItem } from '@/data/model';
-import { useScheduleActions } from '@/hooks/useSchedule';
+import type { Day, ScheduleItem } from '@/data/model';
+import { useDayItem, useScheduleActions } from '@/hooks/useSchedule';
 import { useUndoable } from '@/hooks/useUndo';
 import { timeSpan } from '@/logic/schedule';
 import { joined, shortMinutes, spokenMinutes } from '@/logic/words';
 import { layoutStyles, scaledSize, sizes } from '@/theme/tokens';
 
 type Props = {
-  item: ScheduleItem;
+  day: Day;
+  id: string;
   /** For the first item of a section. */
   heading: string | undefined;
   overlaps: boolean;
@@ -24,10 +25,14 @@ type Props = {
   onOpenMenu: (item: ScheduleItem) => void;
 };
 
-export function ItemRow({ item, heading, overlaps, inFuture, onRate, onOpenMenu }: Props) {
+export function ItemRow({ day, id, heading, overlaps, inFuture, onRate, onOpenMenu }: Props) {
+  const item = useDayItem(day, id);
   const { setStatus } = useScheduleActions();
   const undoable = useUndoable();
-  const { id, nameSnapshot: name, startTime, durationMin, rating } = item;
+  // Removed on another screen. The list catches up when it is shown.
+  if (!item) return null;
+
+  const { nameSnapshot: name, startTime, durationMin, rating } = item;
   const done = item.status === 'done';
   const skipped = item.status === 'skipped' && 'Skipped';
   const detail = joined(
@@ -35,12 +40,12 @@ export function ItemRow({ item, heading, overlaps, inFuture, onRate, onOpenMenu 
     ' · ',
   );
 
-  function onTick() {
+  const onTick = () => {
     onRate(done ? null : id);
     if (done) undoable(`${name} unticked`, () => setStatus(item, item.wasSkipped ? 'skipped' : 'planned'));
     else if (skipped) undoable(`${name} was skipped, and is now done`, () => setStatus(item, 'done'));
     else setStatus(item, 'done');
-  }
+  };
 
   return (
     <>

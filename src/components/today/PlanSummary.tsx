@@ -40,7 +40,8 @@ type Props = { today: Day };
 
 export function PlanSummary({ today }: Props) {
   const navigate = useNavigate();
-  const { total, done, skipped, next } = dayProgress(useDayItems(today));
+  const items = useDayItems(today);
+  const { total, done, skipped, next } = dayProgress(items);
   return (
     <Column>
       <Row spread>
