@@ -1,5 +1,5 @@
-import { router } from 'expo-router';
-import { Activity, useEffect, useState, type ReactNode } from 'react';
+import { router, usePathname } from 'expo-router';
+import { Activity, useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 
 import { lazyGestures } from '@/components/gestures/useGestureParts';
 import { lazyPlots } from '@/components/statistics/lazyPlots';
@@ -12,6 +12,9 @@ const pause = (ms = PAUSE_MS) => new Promise((resolve) => setTimeout(resolve, ms
 /** While Today is being read, loads and runs the code of the next screens, the likeliest first. It shows nothing. */
 export function WarmUp() {
   const [rehearsal, setRehearsal] = useState<ReactNode>();
+  const onToday = usePathname() === '/';
+  // "Add to today" ends there. From any screen but Today, this would disturb the screens that are open.
+  const prepareSchedule = useEffectEvent(() => onToday && router.prefetch('/schedule'));
 
   useEffect(() => {
     async function warmUp() {
@@ -19,8 +22,7 @@ export function WarmUp() {
       const { CheckInFlow } = await lazyPages.load();
       setRehearsal(<CheckInFlow startOnList={false} />);
       await pause();
-      // "Add to today" ends there. Under another screen, the router would make a second set of tabs for it.
-      if (!router.canDismiss()) router.prefetch('/schedule');
+      prepareSchedule();
       await pause(4 * PAUSE_MS);
       const { SwipeableRow } = await lazyGestures.load();
       setRehearsal(
