@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { shallowEqual } from 'react-redux';
 
 import type { Day, ScheduleItem, Timing } from '@/data/model';
@@ -12,11 +13,17 @@ import { useChangeView, useViewState } from './useViewState';
 export const useDayItems = (day: Day) => useVisibleSelector((state) => selectDayItems(state, day));
 
 /** Each row reads its own item, so that a tick draws that row and leaves the list alone. */
-export const useScheduleRows = (day: Day) =>
-  useVisibleSelector(
+export function useScheduleRows(day: Day) {
+  const rows = useVisibleSelector(
     (state) => selectScheduleRows(state, day),
     (a, b) => a.length === b.length && a.every((row, index) => shallowEqual(row, b[index])),
   );
+  // Keyed by their places when the day opened: another day reuses the views, and a moved item takes its own along.
+  const [opened, setOpened] = useState({ day, rows });
+  if (opened.day !== day) setOpened({ day, rows });
+  const places = new Map(opened.rows.map(({ id }, index) => [id, String(index)]));
+  return rows.map((row) => ({ ...row, key: places.get(row.id) ?? row.id }));
+}
 
 export const useDayItem = (day: Day, id: string) =>
   useAppSelector((state) => selectDayItems(state, day).find((item) => item.id === id));

@@ -40,8 +40,6 @@ export function scheduleRows(ordered: readonly ScheduleItem[]) {
   const firstUntimed = ordered.find(({ startTime }) => startTime === null);
   return ordered.map((item) => ({
     id: item.id,
-    // Without its date, a repeat keeps its row from one day to the next.
-    key: item.id.replace(item.date, ''),
     heading: item === firstUntimed ? ANYTIME : undefined,
     overlaps: overlapping.has(item.id),
   }));
