@@ -1,7 +1,7 @@
 import type { Day, Plan, Repeat, RepeatPeriod, ScheduleItem } from '@/data/model';
 import { recordsBetween, shiftDay, weekdayOf } from './days';
 
-export const periodOn = ({ periods }: Repeat, day: Day) => periods.findLast(({ from }) => from <= day);
+const periodOn = ({ periods }: Repeat, day: Day) => periods.findLast(({ from }) => from <= day);
 
 export const weekdaysOf = (period: RepeatPeriod | undefined) => period?.weekdays.map(({ weekday }) => weekday) ?? [];
 

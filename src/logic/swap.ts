@@ -4,7 +4,7 @@ import { lastOccurrence } from './repeats';
 import type { Swap } from './suggestionList';
 import type { Suggestion } from './suggestions';
 
-export const LATELY_DAYS = 14;
+const LATELY_DAYS = 14;
 const UNTRIED_SHOWN = 3;
 
 export type SwapOption = Suggestion & Pick<Swap, 'lastPlanned'>;
