@@ -1,4 +1,4 @@
-// Takes the README's pictures from the web export: a new user's first check-in, on a wet morning.
+// Takes the docs' pictures from the web export: a new user's wet morning, which starts well and turns hard.
 import { chromium } from '@playwright/test';
 import { drive } from '../tests/support/browser.js';
 import { chromiumOptions } from './chromium.js';
@@ -21,10 +21,12 @@ await app.launch();
 
 for (const [name, ...taps] of [
   ['today', 'Add starter activities', /^Tap to see the weather/],
-  ['check-in', 'Low energy'],
+  ['check-in', 'Okay'],
   ['suggestions', 'Save'],
+  ['lighten', 'Add to today', ['Today', 'tab'], /Check in again$/, ['Overwhelmed', 'radio'], 'Save'],
+  ['swap', /^Swap/],
 ]) {
-  for (const tap of taps) await app.tap(tap);
+  for (const tap of taps) await app.tap(...[tap].flat());
   await app.rest();
   await page.screenshot({ path: `docs/screenshots/${name}.png` });
 }
