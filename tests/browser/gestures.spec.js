@@ -4,6 +4,15 @@ const { activity, item } = require('../support/records');
 const many = (count) => Array.from({ length: count }, (_, index) => activity(`Thing ${index}`));
 const orderOf = (records, name) => records.sort((a, b) => a.sortOrder - b.sortOrder).map((record) => record[name]);
 
+/** The drag list ignores a drag until it has measured its rows and given each a position of its own. */
+async function placedHandle(page, index) {
+  const handle = page.getByTestId('drag-handle').nth(index);
+  const handlesInRow = (node) =>
+    node.closest('[style*="position: absolute"]')?.querySelectorAll('[data-testid=drag-handle]').length;
+  await expect.poll(() => handle.evaluate(handlesInRow)).toBe(1);
+  return handle;
+}
+
 const POINTERS = {
   mouse: async (page) => ({
     down: (x, y) => page.mouse.move(x, y).then(() => page.mouse.down()),
@@ -60,7 +69,7 @@ for (const [kind, pointerFor] of Object.entries(POINTERS)) {
 
     test('a drag reorders a long Library, which still scrolls', async ({ app, page }) => {
       await app.launch({ activities: many(45) }, '/reorder-library');
-      await pull(page, page.getByTestId('drag-handle').first(), 0, 140);
+      await pull(page, await placedHandle(page, 0), 0, 140);
       const expected = many(45).map(({ name }) => name);
       expected.splice(0, 3, 'Thing 1', 'Thing 2', 'Thing 0');
       await expect.poll(async () => orderOf((await app.stored()).activities, 'name')).toEqual(expected);
@@ -76,7 +85,7 @@ for (const [kind, pointerFor] of Object.entries(POINTERS)) {
       const items = many(4).map((each, index) => item(each, { startTime: index === 0 ? '09:00' : null }));
       await app.launch({ items }, '/schedule');
       await app.tap('Reorder');
-      await pull(page, page.getByTestId('drag-handle').nth(2), 0, -140);
+      await pull(page, await placedHandle(page, 2), 0, -140);
       await app.rest();
       await app.tap('Back');
       await expect.poll(app.rows).toEqual(['Thing 0', 'Thing 3', 'Thing 1', 'Thing 2']);
