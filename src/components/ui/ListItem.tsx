@@ -107,7 +107,7 @@ const styles = StyleSheet.create({
     borderRadius: borderRadius.row,
   },
   footer: { width: '100%', paddingHorizontal: gap.md, paddingBottom: gap.sm },
-  beside: { paddingRight: 0 },
+  beside: { paddingRight: gap.xs },
   titleLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: gap.sm },
   actions: {
     flexDirection: 'row',
